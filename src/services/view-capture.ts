@@ -1,0 +1,16 @@
+import { PixelRatio, Platform } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import type { ViewCapture } from "@/models/services";
+
+/** Captures views with react-native-view-shot, whose `width` and `height` are points on iOS and pixels on Android. */
+export const viewCapture: ViewCapture = {
+    captureView(view, { pixelWidth, pixelHeight }) {
+        const pixelsPerUnit = Platform.OS === "ios" ? PixelRatio.get() : 1;
+        return captureRef(view, {
+            format: "png",
+            width: pixelWidth / pixelsPerUnit,
+            height: pixelHeight / pixelsPerUnit,
+        });
+    },
+};
