@@ -1,5 +1,6 @@
 import { addDays } from "date-fns/addDays";
 import { format } from "date-fns/format";
+import { isValid } from "date-fns/isValid";
 import { parseISO } from "date-fns/parseISO";
 
 /** Returns the calendar date of `date` in the JavaScript runtime's time zone, as `YYYY-MM-DD`. */
@@ -15,4 +16,14 @@ export function shiftDate(date: string, dayCount: number): string {
 /** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
 export function formatDate(date: string, pattern: string): string {
     return format(parseISO(date), pattern);
+}
+
+/** Returns the `YYYY-MM` part of a `YYYY-MM-DD` date. */
+export function getYearMonth(date: string): string {
+    return date.slice(0, "YYYY-MM".length);
+}
+
+/** Returns whether `text` is a `YYYY-MM-DD` date that exists in the calendar, with a year of 1000 or later. */
+export function isValidDate(text: string): boolean {
+    return /^[1-9]\d{3}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
