@@ -1,8 +1,7 @@
 import type { Services } from "@/models/services";
 import type { WallpaperFailure } from "@/models/settings";
 import { getSettings, updateSettings } from "@/storage/settings-storage";
-import { loadWidgetContent } from "@/tasks/load-widget-content";
-import { getWallpaperFileName } from "@/utils/wallpaper-file-name";
+import { listWallpaperImages } from "@/tasks/wallpaper-images";
 
 /** Returns the URI of today's image if the setting is on, the image is cached and it is not yet set; else `null`. */
 export function findPendingWallpaperUri(services: Services): string | null {
@@ -11,9 +10,8 @@ export function findPendingWallpaperUri(services: Services): string | null {
         return null;
     }
 
-    const { today, theme, schedule } = loadWidgetContent(services);
-    const word = schedule.find(({ date }) => date === today)?.word;
-    return word ? services.wallpaperCache.findImageUri(getWallpaperFileName(word.id, theme.id)) : null;
+    const image = listWallpaperImages(services).find(({ isToday }) => isToday);
+    return image ? services.wallpaperCache.findImageUri(image.fileName) : null;
 }
 
 function disableWallpaper({ getDatabase, wallpaperCache }: Services, wallpaperFailure: WallpaperFailure): void {
@@ -37,7 +35,7 @@ async function setWallpaper(services: Services, wallpaperUri: string): Promise<v
     }
 }
 
-/** Sets today's cached image on the lock screen if it is pending, or empties the cache if the setting is off. */
+/** Deletes the cached images that are no longer needed, and sets today's on the lock screen if it is pending. */
 export async function updateWallpaper(services: Services): Promise<void> {
     const database = services.getDatabase();
     if (!getSettings(database).lockScreenEnabled) {
@@ -49,6 +47,7 @@ export async function updateWallpaper(services: Services): Promise<void> {
         return;
     }
 
+    services.wallpaperCache.deleteImagesExcept(listWallpaperImages(services).map(({ fileName }) => fileName));
     const wallpaperUri = findPendingWallpaperUri(services);
     if (!wallpaperUri) {
         return;
