@@ -1,14 +1,19 @@
-/** The semantic color tokens, each as `#RRGGBB`. */
-export type ThemeColors = {
-    background: string;
-    card: string;
-    border: string;
-    text: string;
-    secondaryText: string;
-    accent: string;
-    onAccent: string;
-    bookmarkColor: string;
-};
+/** The semantic colors that every theme defines. */
+export const COLOR_TOKENS = [
+    "background",
+    "card",
+    "border",
+    "text",
+    "secondaryText",
+    "accent",
+    "onAccent",
+    "bookmarkColor",
+] as const;
+
+export type ColorToken = (typeof COLOR_TOKENS)[number];
+
+/** Each color as `#RRGGBB`. */
+export type ThemeColors = Record<ColorToken, string>;
 
 /** A bundled color theme. */
 export type Theme = ThemeColors & {

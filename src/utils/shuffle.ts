@@ -1,7 +1,7 @@
 import { uniformInt } from "pure-rand/distribution/uniformInt";
 import { mersenne } from "pure-rand/generator/mersenne";
 
-/** Returns a copy of `items` in the uniformly random order that the 32-bit `seed` determines. */
+/** Returns a copy of `items` in the uniformly random order that the integer `seed` determines. */
 export function shuffleItems<Item>(items: readonly Item[], seed: number): Item[] {
     const generator = mersenne(seed);
     const shuffledItems: Item[] = [];

@@ -1,0 +1,42 @@
+import { useEffect } from "react";
+import { AppState } from "react-native";
+
+import { useServices } from "@/context/services-context";
+import { useStoreState } from "@/context/store-context";
+import { shiftDate } from "@/utils/date";
+
+/** Bounds how long a clock or time zone change goes unnoticed while the app stays in the foreground. */
+const MAX_DATE_CHECK_INTERVAL_MS = 60_000;
+
+/** Refreshes at launch, on each return to the foreground, and when the local date changes with the app open. */
+export function useDailyRefresh(): void {
+    const { clock } = useServices();
+    const today = useStoreState((state) => state.today);
+    const runRefresh = useStoreState((state) => state.runRefresh);
+
+    useEffect(() => {
+        runRefresh();
+        const subscription = AppState.addEventListener("change", (status) => {
+            if (status === "active") {
+                runRefresh();
+            }
+        });
+        return () => subscription.remove();
+    }, [runRefresh]);
+
+    useEffect(() => {
+        let timeout: ReturnType<typeof setTimeout>;
+
+        function checkDate() {
+            if (clock.getLocalDate() !== today) {
+                runRefresh();
+                return;
+            }
+            const msUntilMidnight = clock.getMidnightTimestamp(shiftDate(today, 1)) - clock.getTimestamp();
+            timeout = setTimeout(checkDate, Math.min(msUntilMidnight, MAX_DATE_CHECK_INTERVAL_MS));
+        }
+
+        checkDate();
+        return () => clearTimeout(timeout);
+    }, [clock, today, runRefresh]);
+}

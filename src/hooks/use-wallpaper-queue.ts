@@ -1,0 +1,43 @@
+import { useState } from "react";
+
+import { useServices } from "@/context/services-context";
+import { useStoreState } from "@/context/store-context";
+import { useRunWrite } from "@/hooks/use-run-write";
+import { updateSettings } from "@/storage/settings-storage";
+import { updateWallpaper } from "@/tasks/update-wallpaper";
+import { listWallpaperImages, type WallpaperImage } from "@/tasks/wallpaper-images";
+import { logError } from "@/utils/log";
+
+/** Steps through the scheduled words whose wallpaper image was not cached at mount, today's first. */
+export function useWallpaperQueue() {
+    const services = useServices();
+    const { wallpaperCache } = services;
+    const runWrite = useRunWrite();
+    const reloadSettings = useStoreState((state) => state.reloadSettings);
+    const [missingImages, setMissingImages] = useState(() =>
+        listWallpaperImages(services).filter(({ fileName }) => !wallpaperCache.findImageUri(fileName)),
+    );
+
+    async function saveImage({ fileName, isToday }: WallpaperImage, capturedUri: string) {
+        await wallpaperCache.saveImage(fileName, capturedUri);
+        if (isToday) {
+            await updateWallpaper(services);
+            reloadSettings();
+        }
+        // An exhausted catalog repeats the last word, so one image can serve several dates.
+        setMissingImages((images) => images.filter((image) => image.fileName !== fileName));
+    }
+
+    function abortQueue({ fileName, isToday }: WallpaperImage, error: unknown) {
+        logError(`prepare wallpaper ${fileName}`, error);
+        setMissingImages([]);
+        if (isToday) {
+            runWrite("record the wallpaper failure", (database) => {
+                updateSettings(database, { wallpaperFailure: "error" });
+                reloadSettings();
+            });
+        }
+    }
+
+    return { nextImage: missingImages[0], saveImage, abortQueue };
+}

@@ -1,0 +1,16 @@
+import type { DatedWord } from "@/models/word";
+
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+
+function normalizeText(text: string): string {
+    return text.trim().normalize("NFD").replace(COMBINING_MARKS, "").toLowerCase();
+}
+
+/** Returns the entries whose headword contains `query` literally, ignoring case, accents and surrounding spaces. */
+export function searchWords(entries: readonly DatedWord[], query: string): readonly DatedWord[] {
+    const normalizedQuery = normalizeText(query);
+    if (normalizedQuery === "") {
+        return entries;
+    }
+    return entries.filter(({ word }) => normalizeText(word.headword).includes(normalizedQuery));
+}
