@@ -1,0 +1,60 @@
+import { Pressable } from "react-native";
+import Animated, {
+    useAnimatedStyle,
+    useSharedValue,
+    withSequence,
+    withSpring,
+    withTiming,
+} from "react-native-reanimated";
+
+import { Icon } from "@/components/ui/Icon";
+import { Ribbon } from "@/components/ui/Ribbon";
+import { useBookmark } from "@/hooks/use-bookmark";
+import type { Word } from "@/models/word";
+
+const VARIANT_CLASSES = {
+    /** Hangs from the top right corner of a word card. */
+    ribbon: "absolute right-4 top-0 z-10 h-[72px] w-14 items-center",
+    icon: "min-h-12 w-12 items-center justify-center self-stretch",
+};
+
+type BookmarkButtonProps = {
+    word: Word;
+    variant: keyof typeof VARIANT_CLASSES;
+};
+
+/** Toggles the bookmark of `word`: filled and gold when it is bookmarked, an outline when it is not. */
+export function BookmarkButton({ word, variant }: BookmarkButtonProps) {
+    const { isBookmarked, toggleBookmark } = useBookmark(word.id);
+    const scale = useSharedValue(1);
+    const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+    function handlePress() {
+        if (toggleBookmark()) {
+            scale.set(
+                withSequence(withTiming(1.15, { duration: 80 }), withSpring(1, { duration: 250, dampingRatio: 0.5 })),
+            );
+        }
+    }
+
+    return (
+        <Pressable
+            role="button"
+            aria-label={isBookmarked ? `Remove ${word.headword} from saved` : `Save ${word.headword}`}
+            onPress={handlePress}
+            className={`active:opacity-60 ${VARIANT_CLASSES[variant]}`}
+        >
+            <Animated.View style={[scaleStyle, variant === "ribbon" && { transformOrigin: "top" }]}>
+                {variant === "ribbon" ? (
+                    <Ribbon width={30} isFilled={isBookmarked} />
+                ) : (
+                    <Icon
+                        name={isBookmarked ? "bookmark" : "bookmark-outline"}
+                        size={22}
+                        color={isBookmarked ? "bookmarkColor" : "secondaryText"}
+                    />
+                )}
+            </Animated.View>
+        </Pressable>
+    );
+}
