@@ -1,0 +1,51 @@
+import { useRef, useState } from "react";
+import { KeyboardAvoidingView, type FlatList } from "react-native";
+
+import { Button } from "@/components/controls/Button";
+import { SearchField } from "@/components/controls/SearchField";
+import { WordList } from "@/components/list/WordList";
+import { ContentColumn } from "@/components/ui/ContentColumn";
+import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
+import { ScrollContent } from "@/components/ui/ScrollContent";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
+import type { DatedWord } from "@/models/word";
+import { searchWords } from "@/utils/word/search";
+
+type SearchableWordListProps = {
+    entries: readonly DatedWord[];
+    hasMonthHeadings?: boolean;
+};
+
+/** A word list under a search box that filters it. Its parent must be `Screen`, for the keyboard offset. */
+export function SearchableWordList({ entries, hasMonthHeadings = false }: SearchableWordListProps) {
+    const [query, setQuery] = useState("");
+    const listRef = useRef<FlatList<DatedWord>>(null);
+    const isShortWindow = useIsShortWindow();
+    const matchingEntries = searchWords(entries, query);
+
+    function changeQuery(nextQuery: string) {
+        setQuery(nextQuery);
+        listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
+
+    return (
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+            <ContentColumn className="pb-3">
+                <SearchField query={query} onChangeQuery={changeQuery} />
+            </ContentColumn>
+            {matchingEntries.length > 0 ? (
+                <WordList ref={listRef} entries={matchingEntries} hasMonthHeadings={hasMonthHeadings} />
+            ) : (
+                <ScrollContent>
+                    <IllustratedMessage
+                        title={`No words match “${query.trim()}”`}
+                        message="Check the spelling, or try fewer letters."
+                        emblem="search"
+                        hasIllustration={!isShortWindow}
+                    />
+                    <Button label="Show all words" variant="outlined" onPress={() => changeQuery("")} />
+                </ScrollContent>
+            )}
+        </KeyboardAvoidingView>
+    );
+}

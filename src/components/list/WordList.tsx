@@ -1,0 +1,64 @@
+import type { Ref } from "react";
+import { FlatList, Keyboard, type ListRenderItemInfo } from "react-native";
+
+import { WordRow } from "@/components/list/WordRow";
+import { AppText } from "@/components/ui/AppText";
+import { CONTENT_COLUMN_CLASSES } from "@/components/ui/ContentColumn";
+import type { DatedWord } from "@/models/word";
+import { formatDate, getYearMonth } from "@/utils/date";
+
+type WordListProps = {
+    entries: readonly DatedWord[];
+    /** Requires `entries` to be sorted by date. */
+    hasMonthHeadings: boolean;
+    ref: Ref<FlatList<DatedWord>>;
+};
+
+/** The virtualized list of History and Saved. */
+export function WordList({ entries, hasMonthHeadings, ref }: WordListProps) {
+    function isSameGroup(entry: DatedWord, neighbor: DatedWord | undefined): boolean {
+        if (!neighbor) {
+            return false;
+        }
+        return !hasMonthHeadings || getYearMonth(entry.date) === getYearMonth(neighbor.date);
+    }
+
+    function renderEntry({ item: entry, index }: ListRenderItemInfo<DatedWord>) {
+        const isFirst = !isSameGroup(entry, entries[index - 1]);
+        return (
+            <>
+                {hasMonthHeadings && isFirst && (
+                    <AppText
+                        role="heading"
+                        variant="label"
+                        color="secondaryText"
+                        className={`px-1 pb-3 ${index === 0 ? "pt-1" : "pt-6"}`}
+                    >
+                        {formatDate(entry.date, "MMMM y")}
+                    </AppText>
+                )}
+                <WordRow
+                    word={entry.word}
+                    date={entry.date}
+                    dateCaption={hasMonthHeadings ? "weekday" : "month"}
+                    isFirst={isFirst}
+                    isLast={!isSameGroup(entry, entries[index + 1])}
+                />
+            </>
+        );
+    }
+
+    return (
+        <FlatList
+            ref={ref}
+            data={entries}
+            keyExtractor={(entry) => entry.word.id}
+            renderItem={renderEntry}
+            initialNumToRender={9}
+            windowSize={5}
+            keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
+            contentContainerClassName={`${CONTENT_COLUMN_CLASSES} pb-4 pt-1`}
+        />
+    );
+}
