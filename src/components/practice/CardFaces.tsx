@@ -1,0 +1,60 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { Example } from "@/components/word/Example";
+import { Headword } from "@/components/word/Headword";
+import { PronunciationButton } from "@/components/word/PronunciationButton";
+import type { Word } from "@/models/word";
+
+type FaceProps = {
+    word: Word;
+    /** Receives taps on the headword, which would otherwise consume them while it waits for a long press. */
+    onPress: () => void;
+};
+
+/** The headword and its pronunciation. */
+export function WordFace({ word, onPress }: FaceProps) {
+    return (
+        <View className="items-center gap-3">
+            <Headword word={word} textAlign="center" onPress={onPress} />
+            <PronunciationButton word={word} />
+        </View>
+    );
+}
+
+/** The part of speech and the definition, with nothing that identifies the word. */
+export function MeaningFace({ word }: { word: Word }) {
+    return (
+        <View className="gap-4">
+            <AppText variant="example" color="accent" className="text-center">
+                {word.partOfSpeech}
+            </AppText>
+            <AppText variant="definition" className="text-center">
+                {word.definition}
+            </AppText>
+        </View>
+    );
+}
+
+/** The whole entry. It announces the part that the front face withheld, because the focus stays on the flip button. */
+export function AnswerFace({ word, isMeaningFirst, onPress }: FaceProps & { isMeaningFirst: boolean }) {
+    const answer = isMeaningFirst ? word.headword : word.definition;
+    useEffect(() => {
+        AccessibilityInfo.announceForAccessibility(answer);
+    }, [answer]);
+
+    return (
+        <View className={isMeaningFirst ? "gap-3" : "gap-0.5"}>
+            {isMeaningFirst ? (
+                <WordFace word={word} onPress={onPress} />
+            ) : (
+                <Headword word={word} maxFontSize={30} textAlign="center" onPress={onPress} />
+            )}
+            <View className="gap-4">
+                <MeaningFace word={word} />
+                <Example word={word} className="text-center" />
+            </View>
+        </View>
+    );
+}
