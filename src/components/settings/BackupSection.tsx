@@ -1,0 +1,20 @@
+import { ActionRow } from "@/components/controls/ActionRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { Section } from "@/components/ui/Section";
+import { useBackup } from "@/hooks/use-backup";
+
+/** The rows that save and restore a backup file. */
+export function BackupSection() {
+    const { shareBackup, pickAndRestoreBackup } = useBackup();
+    return (
+        <Section
+            title="Your words"
+            footnote="Your words live only on this phone. A backup carries them to a new one, and restoring deletes nothing."
+        >
+            <RowGroup>
+                <ActionRow label="Save a backup" iconName="share-outline" onPress={shareBackup} />
+                <ActionRow label="Restore a backup" iconName="download-outline" onPress={pickAndRestoreBackup} />
+            </RowGroup>
+        </Section>
+    );
+}
