@@ -4,6 +4,9 @@ import { updateSettings } from "@/storage/settings-storage";
 import { assignWord } from "@/tasks/assign-word";
 import { shiftDate } from "@/utils/date";
 
+/** Bounds the time that seeding takes; the catalog is exhausted long before it. */
+export const MAX_SEED_DAY_COUNT = 1000;
+
 /** Selects `level` and assigns words to the `dayCount` consecutive days that end today. */
 export function seedHistory(
     { getDatabase, clock }: Pick<Services, "getDatabase" | "clock">,
