@@ -1,0 +1,69 @@
+import type { FontRole } from "@/models/font";
+import type { ThemeColors } from "@/models/theme";
+import { getVerticalMetrics, measureTextWidth } from "@/utils/text/measure-text";
+import { wrapText } from "@/widget/android/wrap-text";
+import type { WidgetText } from "@/widget/widget-text";
+
+/** No text is smaller than this, in dp. */
+export const MIN_FONT_SIZE = 11;
+
+export type TextField = Exclude<keyof WidgetText, "wordId" | "accessibilityLabel">;
+
+type TextStyle = {
+    font: FontRole;
+    color: keyof ThemeColors;
+    letterSpacing: number;
+};
+
+const TEXT_STYLES: Record<TextField, TextStyle> = {
+    dateLabel: { font: "sansSemibold", color: "secondaryText", letterSpacing: 1.2 },
+    headword: { font: "display", color: "text", letterSpacing: 0 },
+    pronunciation: { font: "sans", color: "secondaryText", letterSpacing: 0 },
+    partOfSpeech: { font: "serifItalic", color: "accent", letterSpacing: 0 },
+    definition: { font: "serif", color: "text", letterSpacing: 0 },
+    example: { font: "serifItalic", color: "secondaryText", letterSpacing: 0 },
+    origin: { font: "sans", color: "secondaryText", letterSpacing: 0 },
+};
+
+/** One field of the widget, broken into lines and measured in dp. An absent field has no lines. */
+export type TextBlock = TextStyle & {
+    field: TextField;
+    lines: string[];
+    fontSize: number;
+    lineHeight: number;
+    width: number;
+    height: number;
+};
+
+type TextBlockOptions = {
+    fontSize: number;
+    lineHeightRatio: number;
+    maxWidth: number;
+    maxLineCount?: number;
+};
+
+/** Returns the largest font size at which `headword` is at most `maxWidth` wide. */
+export function getMaxHeadwordSize(headword: string, maxWidth: number): number {
+    return Math.floor(maxWidth / measureTextWidth(headword, TEXT_STYLES.headword.font, 1));
+}
+
+/** Wraps `text` in the style of `field`, and measures it as an Android `TextView` with font padding does. */
+export function createTextBlock(field: TextField, text: string, options: TextBlockOptions): TextBlock {
+    const style = TEXT_STYLES[field];
+    const fontSize = Math.max(options.fontSize, MIN_FONT_SIZE);
+    const lineHeight = fontSize * options.lineHeightRatio;
+    const measureLine = (line: string) =>
+        measureTextWidth(line, style.font, fontSize) + line.length * style.letterSpacing;
+    const lines = wrapText(text, (line) => measureLine(line) <= options.maxWidth, options.maxLineCount);
+    const { top, bottom } = getVerticalMetrics(style.font, fontSize);
+
+    return {
+        ...style,
+        field,
+        lines,
+        fontSize,
+        lineHeight,
+        width: Math.max(0, ...lines.map(measureLine)),
+        height: top + (lines.length - 1) * lineHeight + bottom,
+    };
+}
