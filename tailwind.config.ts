@@ -24,13 +24,6 @@ export default {
             "on-accent": getThemeColor("onAccent"),
             bookmark: getThemeColor("bookmarkColor"),
         },
-        fontFamily: {
-            display: FONT_FAMILIES.display,
-            serif: FONT_FAMILIES.serif,
-            "serif-italic": FONT_FAMILIES.serifItalic,
-            sans: FONT_FAMILIES.sans,
-            "sans-semibold": FONT_FAMILIES.sansSemibold,
-        },
         fontSize: {
             numeral: ["46px", "52px"],
             display: ["36px", "42px"],
@@ -47,6 +40,14 @@ export default {
             label: ["12px", "16px"],
         },
         extend: {
+            // Outside `extend`, NativeWind's native preset would replace `sans` and `serif` with system fonts.
+            fontFamily: {
+                display: FONT_FAMILIES.display,
+                serif: FONT_FAMILIES.serif,
+                "serif-italic": FONT_FAMILIES.serifItalic,
+                sans: FONT_FAMILIES.sans,
+                "sans-semibold": FONT_FAMILIES.sansSemibold,
+            },
             borderRadius: { card: "16px", "word-card": "28px" },
             maxWidth: { content: "560px" },
         },

@@ -15,6 +15,10 @@
     overflow: hidden;
     transition: background-color 250ms;
 }
+/* The search field marks its focus with its border. */
+.phone-frame input {
+    outline: none;
+}
 .closed-app {
     display: grid;
     gap: 12px;

@@ -33,7 +33,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps) {
                 placeholderTextColor={theme.secondaryText}
                 cursorColor={theme.accent}
                 selectionColor={`${theme.accent}66`}
-                className="min-h-12 rounded-card border border-border bg-card py-2 pl-11 pr-12 font-sans text-input text-primary outline-none focus:border-accent"
+                className="min-h-12 rounded-card border border-border bg-card py-2 pl-11 pr-12 font-sans text-input text-primary focus:border-accent"
             />
             <View className="pointer-events-none absolute left-4">
                 <Icon name="search" size={19} color="secondaryText" />

@@ -19,7 +19,7 @@ export function PracticeCard({ word, frontFace }: { word: Word; frontFace: Pract
     return (
         <Animated.View style={[{ flexGrow: 1 }, flipStyle]}>
             {/* Not an accessibility element, which would hide the buttons inside it. The hint is the flip button. */}
-            <Pressable accessible={false} tabIndex={-1} onPress={flipCard} className="grow outline-none">
+            <Pressable accessible={false} tabIndex={-1} onPress={flipCard} className="grow">
                 <WordCardFrame>
                     <View className="grow justify-center pb-2 pt-16">
                         {isFlipped ? (

@@ -23,7 +23,7 @@ type PracticeStartProps = {
     onResume: () => void;
 };
 
-const NO_BOOKMARKS_MESSAGE = "Tap the bookmark on a word to practice it here.";
+const NO_BOOKMARKS_MESSAGE = "Bookmark a word to practice it here.";
 
 function describeState({ pausedCard, candidateCount, options }: PracticeStartProps) {
     const isBookmarkedOnly = options.wordSource === "bookmarked";

@@ -15,7 +15,7 @@ type WallpaperStatus = "off" | "pending" | "applied" | WallpaperFailure;
 
 const STATUS_NOTICES: Record<Exclude<WallpaperStatus, "off">, Notice> = {
     pending: { iconName: "hourglass-outline", message: "Setting your lock screen…" },
-    applied: { iconName: "checkmark-circle", message: "Today’s word is on your lock screen. It changes every day." },
+    applied: { iconName: "checkmark-circle", message: "Today’s word is on your lock screen." },
     refused: {
         iconName: "alert-circle-outline",
         message:
@@ -24,7 +24,7 @@ const STATUS_NOTICES: Record<Exclude<WallpaperStatus, "off">, Notice> = {
     incompatible: {
         iconName: "alert-circle-outline",
         message:
-            "This phone didn’t change the lock screen on its own, so this is off. You can check your wallpapers in the phone’s settings.",
+            "This phone didn’t change the lock screen separately from the home screen, so this is off. Check both pictures in your phone’s settings.",
     },
     error: { iconName: "alert-circle-outline", message: "Couldn’t set your lock screen." },
 };
@@ -32,7 +32,7 @@ const STATUS_NOTICES: Record<Exclude<WallpaperStatus, "off">, Notice> = {
 const UNSUPPORTED_MESSAGE =
     Platform.OS === "ios"
         ? "iOS doesn’t let apps change the lock screen picture. Add the Dayleaf lock screen widget instead: “About the widget” shows how."
-        : "This phone can’t change the lock screen picture on its own. The home screen widget shows today’s word instead.";
+        : "This phone can’t change the lock screen separately from the home screen. The widget shows today’s word instead.";
 
 function getWallpaperStatus({ settings, today }: StoreState): WallpaperStatus {
     if (settings.wallpaperFailure) {

@@ -2,8 +2,8 @@ import { Text, type TextProps } from "react-native";
 
 const VARIANT_CLASSES = {
     numeral: "font-display text-numeral",
-    display: "font-display text-display",
-    title: "font-display text-title",
+    display: "font-display text-display tracking-[-0.6px]",
+    title: "font-display text-title tracking-[-0.3px]",
     rowTitle: "font-display text-row-title",
     header: "font-display text-header uppercase tracking-[2.4px]",
     definition: "font-serif text-definition",

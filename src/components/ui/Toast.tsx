@@ -9,7 +9,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 const FADE_DURATION_MS = 180;
 const HOLD_DURATION_MS = 2200;
 /** Clears the tab bar and a full-width button above it. */
-const BOTTOM_OFFSET = 150;
+const BOTTOM_OFFSET = 170;
 
 type ToastProps = {
     message: string;

@@ -12,7 +12,7 @@ export function CatalogExhaustedNotice() {
         <View className="pb-4">
             <IllustratedMessage
                 title="You have met every word"
-                message={`All ${WORDS.length} are in your History. Here is the last of them.`}
+                message={`All ${WORDS.length} are in History. This was the last.`}
                 hasIllustration={false}
             />
             <Button label="Practice your words" onPress={() => navigation.navigate("Tabs", { screen: "Practice" })} />
