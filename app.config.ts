@@ -95,6 +95,7 @@ const config: ExpoConfig = {
     // The app calls `Appearance.setColorScheme` with its theme's mode.
     userInterfaceStyle: "automatic",
     icon: "./assets/brand/icon.png",
+    primaryColor: BRAND_COLOR,
     experiments: { reactCompiler: true },
     android: {
         package: appId,
