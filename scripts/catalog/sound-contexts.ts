@@ -31,9 +31,9 @@ export const CONTEXT_PREDICATES: Record<SoundContext, (position: SoundPosition) 
     wholeSyllable: ({ preceding, following }) => preceding.length === 0 && following.length === 0,
     beforeSingleConsonant: ({ following }) => SILENT_E_CONSONANTS.has(following.join(" ")),
     openSyllable: ({ following }) => following.length === 0,
-    // After w and in a last syllable, o reads as "uh": "won", "carton".
+    // After w and in a last syllable, o reads as "uh": "won", "carton". Before ng, it reads as "aw": "song".
     closedInnerSyllable: ({ preceding, following, isLastSyllable }) =>
-        following.length > 0 && !isLastSyllable && preceding.at(-1) !== "W",
+        following.length > 0 && !isLastSyllable && preceding.at(-1) !== "W" && following[0] !== "NG",
     stressedSyllable: ({ isStressed }) => isStressed,
     stressedClosedSyllable: ({ following, isStressed }) => isStressed && following.length > 0,
     ambiguousWithZ: isAmbiguousWithZ,

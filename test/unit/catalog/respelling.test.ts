@@ -27,6 +27,7 @@ describe("createRespelling", () => {
         ["spells AA as ah in an open syllable", "B R AH0 - V AA1 - D OW0", "bruh-VAH-doh"],
         ["spells AA as ah in a last syllable", "AH0 - P L AA1 M", "uh-PLAHM"],
         ["spells AA as ah after W", "S K W AA1 N - D ER0", "SKWAHN-der"],
+        ["spells AA as ah before NG", "S AA0 NG - F R W AA1", "sahng-FRWAH"],
         ["spells AH as u only under stress", "HH AH1 M - B AH0 L", "HUM-buhl"],
         ["spells ER as ur only under stress", "N ER1 - CH ER0", "NUR-cher"],
         ["spells AY as eye when it is a whole syllable", "AY1 - D AH0 L", "EYE-duhl"],
