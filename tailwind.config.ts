@@ -12,6 +12,8 @@ export default {
     // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's declaration file is not a module
     presets: [require("nativewind/preset")],
     darkMode: "class",
+    // Tailwind's browser reset has no counterpart on the phone.
+    corePlugins: { preflight: false },
     theme: {
         colors: {
             transparent: "transparent",

@@ -1,7 +1,14 @@
 import type { LockScreen } from "@/models/services";
 
 /** The device behaviors that the fake can simulate. */
-export const LOCK_SCREEN_BEHAVIORS = ["working", "refused", "incompatible", "error", "unsupported"] as const;
+export const LOCK_SCREEN_BEHAVIORS = [
+    "working",
+    "refused",
+    "incompatible",
+    "error",
+    "unresponsive",
+    "unsupported",
+] as const;
 
 export type LockScreenBehavior = (typeof LOCK_SCREEN_BEHAVIORS)[number];
 
@@ -21,6 +28,9 @@ export function createFakeLockScreen(onSet?: (wallpaperUri: string) => void): Fa
         async setLockScreenWallpaper(wallpaperUri) {
             if (lockScreen.behavior === "error") {
                 throw new Error("Simulated wallpaper failure");
+            }
+            if (lockScreen.behavior === "unresponsive") {
+                return new Promise(() => {});
             }
             if (lockScreen.behavior !== "working") {
                 return false;

@@ -6,6 +6,13 @@
         14px/20px Figtree_400Regular,
         sans-serif;
 }
+
+:where(.phone-frame, .panel *, .closed-app *) {
+    box-sizing: border-box;
+    margin: 0;
+    border: 0;
+    font: inherit;
+}
 .phone-frame {
     position: relative;
     display: flex;
@@ -15,16 +22,19 @@
     overflow: hidden;
     transition: background-color 250ms;
 }
+
 /* The search field marks its focus with its border. */
 .phone-frame input {
     outline: none;
 }
+
 .closed-app {
     display: grid;
     gap: 12px;
     margin: auto;
     text-align: center;
 }
+
 .panel {
     display: none;
     flex-wrap: wrap;
@@ -35,11 +45,13 @@
     color: #f1eee8;
     color-scheme: dark;
 }
+
 .panel-column {
     display: grid;
     gap: 16px;
     width: 290px;
 }
+
 .panel section {
     display: grid;
     gap: 10px;
@@ -47,11 +59,13 @@
     border-radius: 16px;
     background: #34302b;
 }
+
 .panel h1 {
     font:
         26px/32px Fraunces_600SemiBold,
         serif;
 }
+
 .panel h2 {
     color: #c4bcae;
     font:
@@ -60,12 +74,14 @@
     letter-spacing: 1.2px;
     text-transform: uppercase;
 }
+
 .panel label,
 .control-row {
     display: flex;
     gap: 10px;
     align-items: center;
 }
+
 .panel button,
 .panel select,
 .panel input[type="number"],
@@ -77,31 +93,40 @@
     background: #4d473f;
     color: #f1eee8;
 }
+
 .panel button:hover,
 .closed-app button:hover {
     background: #5e574d;
+    cursor: pointer;
 }
+
 .panel input[type="number"] {
     width: 80px;
     background: #23201c;
 }
+
 .panel input[type="checkbox"] {
     width: 18px;
     height: 18px;
     accent-color: #e6bb4f;
 }
+
 .current-date {
     font:
         20px/26px Fraunces_600SemiBold,
         serif;
 }
+
 .widget-output {
     width: 352px;
 }
+
 .lock-screen-output {
     width: 220px;
 }
+
 .lock-screen-output img {
+    width: 100%;
     border-radius: 16px;
 }
 

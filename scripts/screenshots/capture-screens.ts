@@ -1,0 +1,51 @@
+import { test } from "@playwright/test";
+
+import { ALL_SCENARIOS } from "../preview/all-scenarios";
+import { DESKTOP_VIEWPORT, getButton, openTab, PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "../preview/preview-page";
+import { getLongestWord } from "../preview/sample-backup";
+import { openScenario } from "../preview/scenario";
+
+const OUTPUT_DIRECTORY = "screenshots";
+const THEME_IDS = ["ivory", "midnight"];
+
+// The wallpaper takes its size from the screen.
+test.use({ contextOptions: { screen: PHONE_VIEWPORT } });
+
+for (const themeId of THEME_IDS) {
+    for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
+        for (const scenario of ALL_SCENARIOS) {
+            const path = `${OUTPUT_DIRECTORY}/${themeId}-${viewport.width}/${scenario.name}.png`;
+            test(path, async ({ page }) => {
+                await page.setViewportSize(viewport);
+                await openScenario(page, scenario, themeId);
+                await page.screenshot({ path });
+            });
+        }
+    }
+
+    for (const field of ["headword", "definition", "example"] as const) {
+        const path = `${OUTPUT_DIRECTORY}/${themeId}-share-card-longest-${field}.png`;
+        test(path, async ({ page }) => {
+            await openScenario(
+                page,
+                { name: path, history: { words: [getLongestWord(field)] }, expectedText: "Saturday" },
+                themeId,
+            );
+            const download = page.waitForEvent("download");
+            await getButton(page, /^Share /).click();
+            await (await download).saveAs(path);
+        });
+    }
+
+    test.describe(() => {
+        const path = `${OUTPUT_DIRECTORY}/${themeId}-widgets-and-lock-screen.png`;
+        test.use({ viewport: DESKTOP_VIEWPORT });
+        test(path, async ({ page }) => {
+            await openScenario(page, { name: path, tabName: "Settings", expectedText: "Paper" }, themeId);
+            await page.getByRole("switch").click();
+            await page.getByAltText("Lock screen wallpaper").waitFor();
+            await openTab(page, "Today");
+            await page.screenshot({ path });
+        });
+    });
+}
