@@ -45,7 +45,8 @@ export function mergeBackup(database: Database, backup: Backup): RestoreSummary 
         for (const assignment of [...unmovedAssignments, ...movedAssignments]) {
             insertAssignment(database, assignment);
         }
-        for (const bookmark of newBookmarks) {
+        // Oldest first: the insertion order breaks ties between equal `savedAt` values.
+        for (const bookmark of [...newBookmarks].reverse()) {
             insertBookmark(database, bookmark);
         }
         if (getSettings(database).level === null) {
