@@ -55,7 +55,9 @@ export async function updateWallpaper(services: Services): Promise<void> {
     try {
         await setWallpaper(services, wallpaperUri);
     } catch (error) {
-        updateSettings(database, { wallpaperFailure: "error" });
+        if (getSettings(database).lockScreenEnabled) {
+            updateSettings(database, { wallpaperFailure: "error" });
+        }
         throw error;
     }
 }
