@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 
 import { useServices } from "@/context/services-context";
 import { useStoreState } from "@/context/store-context";
@@ -17,10 +17,19 @@ export function useWallpaperQueue() {
     const [missingImages, setMissingImages] = useState(() =>
         listWallpaperImages(services).filter(({ fileName }) => !wallpaperCache.findImageUri(fileName)),
     );
+    const isMountedRef = useRef(false);
+
+    useEffect(() => {
+        isMountedRef.current = true;
+        return () => {
+            isMountedRef.current = false;
+        };
+    }, []);
 
     async function saveImage({ fileName, isToday }: WallpaperImage, capturedUri: string) {
         await wallpaperCache.saveImage(fileName, capturedUri);
-        if (isToday) {
+        // An image that is saved after the queue has unmounted can be obsolete; `updateWallpaper` then deletes it.
+        if (isToday || !isMountedRef.current) {
             await updateWallpaper(services);
             reloadSettings();
         }
@@ -31,7 +40,8 @@ export function useWallpaperQueue() {
     function abortQueue({ fileName, isToday }: WallpaperImage, error: unknown) {
         logError(`prepare wallpaper ${fileName}`, error);
         setMissingImages([]);
-        if (isToday) {
+        // Unmounting removes the captured view, so an error after it is not a failure of the wallpaper.
+        if (isToday && isMountedRef.current) {
             runWrite("record the wallpaper failure", (database) => {
                 updateSettings(database, { wallpaperFailure: "error" });
                 reloadSettings();
