@@ -45,14 +45,14 @@ export function createAppStore(services: Services): StoreApi<StoreState> {
         return new Set(listBookmarks(database).map((bookmark) => bookmark.wordId));
     }
 
-    function completeAssignment() {
+    function completeAssignment(today: string) {
         const { assignments, refreshCount } = store.getState();
         const storedData = loadAssignments();
         // Assignments are append-only, so an equal count means equal rows, and the lists need not render again.
         if (storedData.assignments.length !== assignments.length) {
             store.setState(storedData);
         }
-        store.setState({ today: services.clock.getLocalDate(), isAssigning: false, refreshCount: refreshCount + 1 });
+        store.setState({ today, isAssigning: false, refreshCount: refreshCount + 1 });
     }
 
     const store = createStore<StoreState>((setState, getState) => ({

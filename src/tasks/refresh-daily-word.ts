@@ -20,14 +20,18 @@ async function runStep(operation: string, step: () => void | Promise<void>): Pro
  * Brings the assignments, the widget and the wallpaper up to date. It is idempotent, and a failed step is logged
  * without stopping the others.
  *
- * @param onAssignmentComplete - Called after the assignment step, successful or not, before the slower steps.
+ * @param onAssignmentComplete - Called with the date of the assignment step, successful or not, before the slower steps.
  */
-export async function refreshDailyWord(services: Services, onAssignmentComplete?: () => void): Promise<void> {
+export async function refreshDailyWord(
+    services: Services,
+    onAssignmentComplete?: (date: string) => void,
+): Promise<void> {
     const { getDatabase, clock, widget } = services;
 
     const isTimelineRecorded = await runStep("record the displayed words", () => recordDisplayedWords(services));
-    await runStep("assign today's word", () => assignWord(getDatabase(), clock.getLocalDate(), clock.getTimestamp()));
-    onAssignmentComplete?.();
+    const today = clock.getLocalDate();
+    await runStep("assign today's word", () => assignWord(getDatabase(), today, clock.getTimestamp()));
+    onAssignmentComplete?.(today);
 
     // Updating the widget overwrites the timeline, which is the only record of the words that it displayed.
     if (isTimelineRecorded) {
