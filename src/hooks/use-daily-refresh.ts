@@ -28,11 +28,11 @@ export function useDailyRefresh(): void {
         let timeout: ReturnType<typeof setTimeout>;
 
         function checkDate() {
-            if (clock.getLocalDate() !== today) {
+            const localDate = clock.getLocalDate();
+            if (localDate !== today) {
                 runRefresh();
-                return;
             }
-            const msUntilMidnight = clock.getMidnightTimestamp(shiftDate(today, 1)) - clock.getTimestamp();
+            const msUntilMidnight = clock.getMidnightTimestamp(shiftDate(localDate, 1)) - clock.getTimestamp();
             timeout = setTimeout(checkDate, Math.min(msUntilMidnight, MAX_DATE_CHECK_INTERVAL_MS));
         }
 
