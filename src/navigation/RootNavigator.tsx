@@ -25,8 +25,10 @@ const NAVIGATION_THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, ba
 /** The level picker until a level is stored; after that, the tabs and the pages that open above them. */
 export function RootNavigator() {
     const hasLevel = useStoreState((state) => state.settings.level !== null);
+    // Today has no route until a level is stored.
+    const linking = { ...LINKING, filter: () => hasLevel };
     return (
-        <NavigationContainer linking={LINKING} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+        <NavigationContainer linking={linking} theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
                 {hasLevel ? (
                     <>
