@@ -15,6 +15,15 @@ function createPhoneProject(platform, otherPlatform) {
         testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
         testPathIgnorePatterns: ["<rootDir>/test/unit/", `\\.${otherPlatform}\\.test\\.`],
         setupFilesAfterEnv: [...sharedOptions.setupFilesAfterEnv, "<rootDir>/test/support/setup-phone.ts"],
+        globalSetup: "<rootDir>/test/support/compile-css.js",
+        moduleNameMapper: { "\\.css$": "<rootDir>/test/support/empty-module.js" },
+        // The preset's transform with React Compiler on, as in the phone bundles.
+        transform: {
+            "\\.[jt]sx?$": [
+                "babel-jest",
+                { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+            ],
+        },
     };
 }
 

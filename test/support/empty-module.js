@@ -1,0 +1,1 @@
+// Replaces the import of global.css, which only Metro can load. native-styles.ts registers the compiled CSS instead.
