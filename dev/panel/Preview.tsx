@@ -17,6 +17,7 @@ export function Preview({ device }: { device: PreviewDevice }) {
     return (
         <div className="preview">
             <main className="phone-frame" style={{ backgroundColor: theme.background, color: theme.text }}>
+                <h1 className="visually-hidden">Dayleaf</h1>
                 {isAppOpen ? (
                     <App key={launchCount} services={device.services} />
                 ) : (

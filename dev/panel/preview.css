@@ -28,6 +28,11 @@
     outline: none;
 }
 
+.visually-hidden {
+    position: absolute;
+    clip-path: inset(50%);
+}
+
 .closed-app {
     display: grid;
     gap: 12px;

@@ -3,9 +3,9 @@ import { Figtree_600SemiBold } from "@expo-google-fonts/figtree/600SemiBold";
 import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
 import { Newsreader_400Regular } from "@expo-google-fonts/newsreader/400Regular";
 import { Newsreader_400Regular_Italic } from "@expo-google-fonts/newsreader/400Regular_Italic";
-import Ionicons from "@expo/vector-icons/Ionicons";
 
 import { FONT_FAMILIES } from "@/models/font";
+import { IconSet } from "@/styles/icon-set";
 
 /** The bundled font files by family name, as `useFonts` takes them. */
 export const FONT_ASSETS = {
@@ -14,5 +14,5 @@ export const FONT_ASSETS = {
     [FONT_FAMILIES.serifItalic]: Newsreader_400Regular_Italic,
     [FONT_FAMILIES.sans]: Figtree_400Regular,
     [FONT_FAMILIES.sansSemibold]: Figtree_600SemiBold,
-    ...Ionicons.font,
+    ...IconSet.font,
 };

@@ -1,9 +1,8 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-
 import { useTheme } from "@/context/theme-context";
 import type { ColorToken } from "@/models/theme";
+import { IconSet } from "@/styles/icon-set";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type IconName = keyof typeof IconSet.glyphMap;
 
 type IconProps = {
     name: IconName;
@@ -14,5 +13,5 @@ type IconProps = {
 /** A decorative icon in a theme color. The control that contains it supplies the accessibility label. */
 export function Icon({ name, size, color }: IconProps) {
     const theme = useTheme();
-    return <Ionicons name={name} size={size} color={theme[color]} aria-hidden />;
+    return <IconSet name={name} size={size} color={theme[color]} aria-hidden />;
 }
