@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
-import { Pressable, View } from "react-native";
+import { Platform, Pressable, View } from "react-native";
 
 import { AppText, COMPACT_TEXT_PROPS } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
@@ -14,6 +14,9 @@ const TAB_ICONS = {
     Settings: "settings",
 } as const;
 
+/** React Native gives the `tab` role no iOS accessibility trait, so VoiceOver would not announce a control. */
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+
 /** The five tabs. Unlike the default tab bar, it has no fixed height, so it grows with large text. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     return (
@@ -27,7 +30,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
                         return (
                             <Pressable
                                 key={key}
-                                role="tab"
+                                role={TAB_ROLE}
                                 aria-label={name}
                                 aria-selected={isSelected}
                                 onPress={() => {
