@@ -1,7 +1,7 @@
 import "./native-styles";
 
 import { act, fireEvent, render, screen, userEvent } from "@testing-library/react-native";
-import { AppState, DeviceEventEmitter, Dimensions, Linking } from "react-native";
+import { AppState, DeviceEventEmitter, Dimensions, Linking, Platform } from "react-native";
 import type { ReactTestInstance } from "react-test-renderer";
 
 import { App } from "@/App";
@@ -84,6 +84,11 @@ export function getHeading(name: string | RegExp): ReactTestInstance {
     return screen.getByRole("heading", { name });
 }
 
+/** Returns the tab whose accessible name is `name`. iOS has no tab role. */
+export function getTab(name: string): ReactTestInstance {
+    return screen.getByRole(Platform.select({ ios: "button", android: "tab" }), { name });
+}
+
 /** Presses the button whose accessible name is `name`. */
 export function pressButton(name: string | RegExp): Promise<void> {
     return pressElement(getButton(name));
@@ -102,7 +107,7 @@ export function selectRadio(name: string): Promise<void> {
 
 /** Presses the tab whose accessible name is `name`. */
 export function openTab(name: string): Promise<void> {
-    return pressElement(screen.getByRole("tab", { name }));
+    return pressElement(getTab(name));
 }
 
 /** Presses the list row of `word`. */
