@@ -5,7 +5,10 @@ import type { ViewCapture } from "@/models/services";
 
 /** Captures views with react-native-view-shot, whose `width` and `height` are points on iOS and pixels on Android. */
 export const viewCapture: ViewCapture = {
-    captureView(view, { pixelWidth, pixelHeight }) {
+    async captureView(view, { pixelWidth, pixelHeight }) {
+        // Fabric emits `onLayout` before it mounts the native view, which Android does on its next frame.
+        await new Promise((resolve) => requestAnimationFrame(resolve));
+
         const pixelsPerUnit = Platform.OS === "ios" ? PixelRatio.get() : 1;
         return captureRef(view, {
             format: "png",
