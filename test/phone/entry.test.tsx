@@ -1,10 +1,12 @@
+import "../widget/fake-android-widget-module";
+import "../widget/fake-ios-widget-module";
 import { nativeAudio } from "./fake-audio-module";
 import { fakeDeviceModule } from "./fake-device-module";
 
 import { render, screen, userEvent } from "@testing-library/react-native";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { openDatabaseSync, type SQLiteDatabase } from "expo-sqlite";
-import { AppRegistry, NativeModules, Platform } from "react-native";
+import { AppRegistry, Platform } from "react-native";
 import initSqlJs from "sql.js";
 
 import { findWord } from "@/data/catalog";
@@ -15,16 +17,6 @@ import { createSqlJsDatabase } from "../../dev/fakes/sql-js-database";
 
 jest.mock("expo-splash-screen", () => ({ hide: jest.fn(), preventAutoHideAsync: jest.fn(async () => true) }));
 jest.mock("expo-sqlite", () => ({ openDatabaseSync: jest.fn() }));
-
-NativeModules.AndroidWidget = { getWidgetInfo: async () => [] };
-globalThis.expo.modules.ExpoWidgets = {
-    Widget: class {
-        async getTimeline() {
-            return [];
-        }
-        updateTimeline() {}
-    },
-};
 
 const registerComponent = jest.spyOn(AppRegistry, "registerComponent");
 const registerHeadlessTask = jest.spyOn(AppRegistry, "registerHeadlessTask");
