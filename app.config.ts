@@ -5,8 +5,8 @@ import type { ExpoConfig } from "expo/config";
 import type { WithAndroidWidgetsParams } from "react-native-android-widget";
 
 import { version } from "./package.json";
+import { FONT_ROLES, getFontPath } from "./scripts/support/font-files";
 import { URL_SCHEME } from "./src/models/deep-link";
-import { FONT_FAMILIES } from "./src/models/font";
 import { MIN_WIDGET_SIZE, WIDGET_NAME } from "./src/widget/widget-config";
 
 /** The stores require a higher number for each upload. */
@@ -38,15 +38,10 @@ function getVariant(variantName: string) {
     return VARIANTS[variantName];
 }
 
-function getFontPath(fontFamily: string): `./${string}` {
-    const [typeface = "", ...styleParts] = fontFamily.split("_");
-    return `./node_modules/@expo-google-fonts/${typeface.toLowerCase()}/${styleParts.join("_")}/${fontFamily}.ttf`;
-}
-
 const { name, appId, blockedPermissions } = getVariant(process.env.APP_VARIANT || "production");
 
 const androidWidgetOptions: WithAndroidWidgetsParams = {
-    fonts: Object.values(FONT_FAMILIES).map(getFontPath),
+    fonts: FONT_ROLES.map(getFontPath),
     widgets: [
         {
             name: WIDGET_NAME,
@@ -114,9 +109,15 @@ const config: ExpoConfig = {
         appleTeamId: process.env.APPLE_TEAM_ID,
         supportsTablet: true,
         config: { usesNonExemptEncryption: false },
+        // The share sheet's "Save Image" action requires this key.
+        infoPlist: { NSPhotoLibraryAddUsageDescription: "Dayleaf adds a word’s picture when you choose Save Image." },
     },
     plugins: [
+        // An app that is built with Xcode 27 stops at launch unless it uses the scene life cycle.
+        ["expo-build-properties", { ios: { enableSceneSupport: true } }],
         ["expo-splash-screen", { backgroundColor: BRAND_COLOR, image: "./assets/brand/splash.png", imageWidth: 120 }],
+        // Otherwise Android draws the three-button bar in the system's mode, whatever the theme.
+        ["expo-navigation-bar", { enforceContrast: false }],
         ["expo-audio", { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false }],
         ["react-native-android-widget", androidWidgetOptions],
         "./plugins/without-push-capabilities.ts",

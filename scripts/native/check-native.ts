@@ -82,8 +82,12 @@ describe("the production iOS project", () => {
     const appEntitlements = readGeneratedFile("ios/Dayleaf/Dayleaf.entitlements");
     const { modules } = runAutolinking<AppleModules>("resolve", "apple");
 
-    it("asks for no permission", () => {
-        assert.doesNotMatch(infoPlist, /UsageDescription/);
+    it("uses the scene life cycle", () => {
+        assert.match(infoPlist, /UIApplicationSceneManifest/);
+    });
+
+    it("asks for no permission except to add a photo", () => {
+        assert.deepEqual(infoPlist.match(/\w+UsageDescription/g), ["NSPhotoLibraryAddUsageDescription"]);
     });
 
     it("declares no background mode and no Live Activities", () => {

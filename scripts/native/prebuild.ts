@@ -4,7 +4,15 @@ import path from "node:path";
 import { PROJECT_ROOT, runExpoCli } from "./expo-cli";
 import { createTemporaryDirectory } from "./temporary-directory";
 
-const PREBUILD_INPUTS = ["app.config.ts", "assets/brand", "modules", "package.json", "plugins", "src"];
+const PREBUILD_INPUTS = [
+    "app.config.ts",
+    "assets/brand",
+    "modules",
+    "package.json",
+    "plugins",
+    "scripts/support",
+    "src",
+];
 
 /**
  * Generates the production android/ and ios/ directories in a temporary copy of the project, because prebuild also
