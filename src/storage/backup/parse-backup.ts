@@ -1,27 +1,42 @@
-import * as v from "valibot";
+import {
+    array,
+    enums,
+    integer,
+    is,
+    literal,
+    min,
+    nullable,
+    number,
+    object,
+    pattern,
+    size,
+    string,
+    type,
+    validate,
+} from "superstruct";
 
 import { BACKUP_APP_ID, BACKUP_FORMAT_VERSION, type Backup, type BackupRejection } from "@/models/backup";
 import { LEVELS } from "@/models/level";
 import { isValidDate } from "@/utils/date";
 
-const WORD_ID_SCHEMA = v.pipe(v.string(), v.regex(/^[a-z0-9_]{1,64}$/));
-const TIMESTAMP_SCHEMA = v.pipe(v.number(), v.safeInteger());
+const WORD_ID_SCHEMA = pattern(string(), /^[a-z0-9_]{1,64}$/);
+const TIMESTAMP_SCHEMA = size(integer(), Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 
-const HEADER_SCHEMA = v.object({ app: v.literal(BACKUP_APP_ID) });
-const NEWER_VERSION_SCHEMA = v.object({ formatVersion: v.pipe(v.number(), v.gtValue(BACKUP_FORMAT_VERSION)) });
-const BACKUP_SCHEMA = v.object({
-    formatVersion: v.literal(BACKUP_FORMAT_VERSION),
-    level: v.nullable(v.picklist(LEVELS)),
-    themeId: v.string(),
-    assignments: v.array(
-        v.object({
-            date: v.pipe(v.string(), v.maxLength(64)),
+const HEADER_SCHEMA = type({ app: literal(BACKUP_APP_ID) });
+const NEWER_VERSION_SCHEMA = type({ formatVersion: min(number(), BACKUP_FORMAT_VERSION, { exclusive: true }) });
+const BACKUP_SCHEMA = object({
+    formatVersion: literal(BACKUP_FORMAT_VERSION),
+    level: nullable(enums(LEVELS)),
+    themeId: size(string(), 0, 64),
+    assignments: array(
+        object({
+            date: size(string(), 0, 64),
             wordId: WORD_ID_SCHEMA,
-            level: v.picklist(LEVELS),
+            level: enums(LEVELS),
             assignedAt: TIMESTAMP_SCHEMA,
         }),
     ),
-    bookmarks: v.array(v.object({ wordId: WORD_ID_SCHEMA, savedAt: TIMESTAMP_SCHEMA })),
+    bookmarks: array(object({ wordId: WORD_ID_SCHEMA, savedAt: TIMESTAMP_SCHEMA })),
 });
 
 function findDuplicate(values: string[]): string | undefined {
@@ -64,15 +79,16 @@ export function parseBackup(text: string): Backup | BackupRejection {
         return { reason: json.includes(`"${BACKUP_APP_ID}"`) ? "truncated" : "notJson" };
     }
 
-    if (!v.is(HEADER_SCHEMA, document)) {
+    if (!is(document, HEADER_SCHEMA)) {
         return { reason: "otherApp" };
     }
-    if (v.is(NEWER_VERSION_SCHEMA, document)) {
+    if (is(document, NEWER_VERSION_SCHEMA)) {
         return { reason: "newerVersion" };
     }
-    const result = v.safeParse(BACKUP_SCHEMA, document, { abortEarly: true });
-    if (!result.success) {
-        return { reason: "invalidField", path: v.getDotPath(result.issues[0]) ?? "" };
+    // `mask`, which requires `coerce`, drops unknown keys.
+    const [error, backup] = validate(document, BACKUP_SCHEMA, { coerce: true, mask: true });
+    if (error) {
+        return { reason: "invalidField", path: error.path.join(".") };
     }
-    return findInconsistency(result.output) ?? result.output;
+    return findInconsistency(backup) ?? backup;
 }

@@ -15,7 +15,7 @@ export function describeRejection(rejection: BackupRejection): string {
         case "notJson":
             return `This file isn’t a Dayleaf backup, or it was saved again in another format or encoding. ${FILE_NAME_HINT}`;
         case "otherApp":
-            return `This file comes from another app. ${FILE_NAME_HINT}`;
+            return `This file isn’t a Dayleaf backup. It may come from another app. ${FILE_NAME_HINT}`;
         case "newerVersion":
             return "This backup comes from a newer version of Dayleaf. Update the app, then try again.";
         case "invalidDate":
