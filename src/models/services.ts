@@ -29,7 +29,7 @@ export type Haptics = {
 };
 
 /** A word that was published to the widget for a local date. */
-export type TimelineEntry = {
+type TimelineEntry = {
     date: string;
     wordId: string;
 };
@@ -98,3 +98,6 @@ export type Services = {
     viewCapture: ViewCapture;
     fileSharing: FileSharing;
 };
+
+/** The services of the daily refresh, which also runs with no screen mounted. */
+export type RefreshServices = Pick<Services, "getDatabase" | "clock" | "widget" | "lockScreen" | "wallpaperCache">;

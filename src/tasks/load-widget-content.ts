@@ -1,12 +1,12 @@
 import { getTheme } from "@/data/themes";
 import type { WidgetContent } from "@/models/schedule";
-import type { Services } from "@/models/services";
+import type { RefreshServices } from "@/models/services";
 import { listAssignments } from "@/storage/assignment-storage";
 import { getSettings } from "@/storage/settings-storage";
 import { listScheduledWords } from "@/utils/word/schedule";
 
 /** Reads the current theme and the schedule that starts today. */
-export function loadWidgetContent({ getDatabase, clock }: Services): WidgetContent {
+export function loadWidgetContent({ getDatabase, clock }: RefreshServices): WidgetContent {
     const database = getDatabase();
     const settings = getSettings(database);
     const today = clock.getLocalDate();

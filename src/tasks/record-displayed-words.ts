@@ -1,9 +1,9 @@
 import { findWord } from "@/data/catalog";
-import type { Services } from "@/models/services";
+import type { RefreshServices } from "@/models/services";
 import { insertAssignment } from "@/storage/assignment-storage";
 
 /** Stores as assignments the timeline entries, up to today, that a placed widget displayed without the app running. */
-export async function recordDisplayedWords({ getDatabase, clock, widget }: Services): Promise<void> {
+export async function recordDisplayedWords({ getDatabase, clock, widget }: RefreshServices): Promise<void> {
     const entries = await widget.listTimelineEntries();
     if (entries.length === 0 || (await widget.getWidgetCount()) === 0) {
         return;

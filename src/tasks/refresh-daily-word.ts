@@ -1,4 +1,4 @@
-import type { Services } from "@/models/services";
+import type { RefreshServices } from "@/models/services";
 import { assignWord } from "@/tasks/assign-word";
 import { loadWidgetContent } from "@/tasks/load-widget-content";
 import { recordDisplayedWords } from "@/tasks/record-displayed-words";
@@ -23,7 +23,7 @@ async function runStep(operation: string, step: () => void | Promise<void>): Pro
  * @param onAssignmentComplete - Called with the date of the assignment step, successful or not, before the slower steps.
  */
 export async function refreshDailyWord(
-    services: Services,
+    services: RefreshServices,
     onAssignmentComplete?: (date: string) => void,
 ): Promise<void> {
     const { getDatabase, clock, widget } = services;

@@ -1,10 +1,10 @@
-import type { Services } from "@/models/services";
+import type { RefreshServices } from "@/models/services";
 import type { WallpaperFailure } from "@/models/settings";
 import { getSettings, updateSettings } from "@/storage/settings-storage";
 import { listWallpaperImages } from "@/tasks/wallpaper-images";
 
 /** Returns the URI of today's image if the setting is on, the image is cached and it is not yet set; else `null`. */
-export function findPendingWallpaperUri(services: Services): string | null {
+export function findPendingWallpaperUri(services: RefreshServices): string | null {
     const { lockScreenEnabled, lastWallpaperDate } = getSettings(services.getDatabase());
     if (!lockScreenEnabled || lastWallpaperDate === services.clock.getLocalDate()) {
         return null;
@@ -14,12 +14,12 @@ export function findPendingWallpaperUri(services: Services): string | null {
     return image ? services.wallpaperCache.findImageUri(image.fileName) : null;
 }
 
-function disableWallpaper({ getDatabase, wallpaperCache }: Services, wallpaperFailure: WallpaperFailure): void {
+function disableWallpaper({ getDatabase, wallpaperCache }: RefreshServices, wallpaperFailure: WallpaperFailure): void {
     updateSettings(getDatabase(), { lockScreenEnabled: false, wallpaperFailure });
     wallpaperCache.deleteImagesExcept([]);
 }
 
-async function setWallpaper(services: Services, wallpaperUri: string): Promise<void> {
+async function setWallpaper(services: RefreshServices, wallpaperUri: string): Promise<void> {
     const database = services.getDatabase();
     const date = services.clock.getLocalDate();
     const { themeId } = getSettings(database);
@@ -36,7 +36,7 @@ async function setWallpaper(services: Services, wallpaperUri: string): Promise<v
 }
 
 /** Deletes the cached images that are no longer needed, and sets today's on the lock screen if it is pending. */
-export async function updateWallpaper(services: Services): Promise<void> {
+export async function updateWallpaper(services: RefreshServices): Promise<void> {
     const database = services.getDatabase();
     if (!getSettings(database).lockScreenEnabled) {
         services.wallpaperCache.deleteImagesExcept([]);

@@ -1,4 +1,4 @@
-import type { Services } from "@/models/services";
+import type { RefreshServices } from "@/models/services";
 import type { Word } from "@/models/word";
 import { loadWidgetContent } from "@/tasks/load-widget-content";
 import { getWallpaperFileName } from "@/utils/wallpaper-file-name";
@@ -10,7 +10,7 @@ export type WallpaperImage = {
 };
 
 /** Returns the images that the wallpaper cache must hold: one for each scheduled date, in the current theme. */
-export function listWallpaperImages(services: Services): WallpaperImage[] {
+export function listWallpaperImages(services: RefreshServices): WallpaperImage[] {
     const { today, theme, schedule } = loadWidgetContent(services);
     return schedule.map(({ date, word }) => ({
         word,
