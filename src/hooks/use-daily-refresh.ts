@@ -29,7 +29,8 @@ export function useDailyRefresh(): void {
 
         function checkDate() {
             const localDate = clock.getLocalDate();
-            if (localDate !== today) {
+            // Android's headless task resumes timers in the background, where a refresh would assign a word unseen.
+            if (localDate !== today && AppState.currentState !== "background") {
                 runRefresh();
             }
             const msUntilMidnight = clock.getMidnightTimestamp(shiftDate(localDate, 1)) - clock.getTimestamp();

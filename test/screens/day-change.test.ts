@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AppState } from "react-native";
 
 import { refreshInBackground } from "@/tasks/refresh-in-background";
 
@@ -58,6 +59,15 @@ describe("midnight with the app open", () => {
         expect(getButton(`Save ${listStoredWords(services)[0].headword}`)).toBeVisible();
         await openTab("Saved");
         expect(listRowHeadwords()).toEqual([word.headword]);
+    });
+
+    it("assigns no word while the app is in the background", async () => {
+        const { services } = await launchSeededApp();
+        AppState.currentState = "background";
+
+        await advanceTime(MS_PER_MINUTE);
+
+        expect(listStoredWords(services)).toHaveLength(1);
     });
 
     it("updates the widget", async () => {

@@ -33,6 +33,7 @@ beforeEach(() => {
             DeviceEventEmitter.addListener(eventName, listener),
         );
     }
+    AppState.currentState = "active";
     setWindowSize(390, 844);
 });
 
