@@ -2,8 +2,7 @@ import { useWindowDimensions } from "react-native";
 
 const MIN_REGULAR_HEIGHT = 700;
 
-/** Returns whether the window, at the current font scale, is too short for an illustration as well as controls. */
+/** Returns whether the window is as short as a small phone's, where screens use smaller text and omit illustrations. */
 export function useIsShortWindow(): boolean {
-    const { height, fontScale } = useWindowDimensions();
-    return height / fontScale < MIN_REGULAR_HEIGHT;
+    return useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 }

@@ -23,7 +23,7 @@ export function FirstRunScreen() {
                 <AppText variant="label" color="accent">
                     Dayleaf
                 </AppText>
-                <AppText role="heading" variant="display">
+                <AppText role="heading" variant="display" maxFontSizeMultiplier={1.4}>
                     {"One good word,\nevery day."}
                 </AppText>
                 <AppText variant="body" color="secondaryText">

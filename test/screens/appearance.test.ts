@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from "@testing-library/react-native";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { StatusBar, StyleSheet } from "react-native";
+import { Platform, StatusBar, StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
 import { DEFAULT_THEME, getTheme, THEMES } from "@/data/themes";
@@ -116,6 +116,22 @@ describe("native styles", () => {
         ] as const) {
             expect(screen.getByText(text)).toHaveStyle({ fontFamily, fontSize, lineHeight });
         }
+    });
+
+    it("give the definition a smaller size on a short window", async () => {
+        setWindowSize(320, 568);
+
+        const { word } = await launchSeededApp();
+
+        expect(screen.getByText(word.definition)).toHaveStyle({ fontSize: 20, lineHeight: 26 });
+    });
+
+    it("give text that shrinks to fit a fixed line height on Android only", async () => {
+        await launchSeededApp();
+
+        const { lineHeight } = StyleSheet.flatten(getHeading("Today").props.style);
+
+        expect(lineHeight).toBe(Platform.select({ android: 20, ios: undefined }));
     });
 
     it("give the headword in the example the accent color", async () => {

@@ -3,6 +3,7 @@ import { TextInput, View } from "react-native";
 import { IconButton } from "@/components/controls/IconButton";
 import { Icon } from "@/components/ui/Icon";
 import { useTheme } from "@/context/theme-context";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 
 /** Far above the longest headword; it keeps a pasted paragraph out of the "No words match" title. */
 const MAX_QUERY_LENGTH = 60;
@@ -15,12 +16,13 @@ type SearchFieldProps = {
 /** The search box of a word list, with a clear button while it has text. */
 export function SearchField({ query, onChangeQuery }: SearchFieldProps) {
     const theme = useTheme();
+    const hasLargeText = useHasLargeText();
     return (
         <View className="justify-center">
             <TextInput
                 role="searchbox"
                 aria-label="Search your words"
-                placeholder="Search your words"
+                placeholder={hasLargeText ? "Search" : "Search your words"}
                 value={query}
                 onChangeText={onChangeQuery}
                 maxLength={MAX_QUERY_LENGTH}

@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, SINGLE_LINE_TEXT_PROPS } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { getSampleWord } from "@/data/sample-words";
 import { LEVEL_NAMES, type Level } from "@/models/level";
@@ -42,7 +42,7 @@ export function LevelOption({ level, isSelected, onSelect }: LevelOptionProps) {
                         {LEVEL_AUDIENCES[level]}
                     </AppText>
                 </View>
-                <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+                <AppText variant="title" {...SINGLE_LINE_TEXT_PROPS}>
                     {sampleWord.headword}
                 </AppText>
                 <AppText variant="summary" color="secondaryText">

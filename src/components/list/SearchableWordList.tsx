@@ -1,3 +1,4 @@
+import { useScrollToTop } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { KeyboardAvoidingView, type FlatList } from "react-native";
 
@@ -22,6 +23,7 @@ export function SearchableWordList({ entries, hasMonthHeadings = false }: Search
     const listRef = useRef<FlatList<DatedWord>>(null);
     const isShortWindow = useIsShortWindow();
     const matchingEntries = searchWords(entries, query);
+    useScrollToTop(listRef);
 
     function changeQuery(nextQuery: string) {
         setQuery(nextQuery);

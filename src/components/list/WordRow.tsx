@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { memo } from "react";
 import { Keyboard, Pressable, View } from "react-native";
 
-import { AppText, COMPACT_TEXT_PROPS } from "@/components/ui/AppText";
+import { AppText, COMPACT_TEXT_PROPS, SINGLE_LINE_TEXT_PROPS } from "@/components/ui/AppText";
 import { BookmarkButton } from "@/components/word/BookmarkButton";
 import type { Word } from "@/models/word";
 import { formatDate } from "@/utils/date";
@@ -53,7 +53,7 @@ export const WordRow = memo(function WordRow({ word, date, dateCaption, isFirst,
                     </View>
                 )}
                 <View className="flex-1">
-                    <AppText variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+                    <AppText variant="rowTitle" {...SINGLE_LINE_TEXT_PROPS}>
                         {word.headword}
                     </AppText>
                     <AppText variant="summary" color="secondaryText" numberOfLines={1}>

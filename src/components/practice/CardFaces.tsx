@@ -2,6 +2,7 @@ import { useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
+import { Definition } from "@/components/word/Definition";
 import { Example } from "@/components/word/Example";
 import { Headword } from "@/components/word/Headword";
 import { PronunciationButton } from "@/components/word/PronunciationButton";
@@ -30,9 +31,7 @@ export function MeaningFace({ word }: { word: Word }) {
             <AppText variant="example" color="accent" className="text-center">
                 {word.partOfSpeech}
             </AppText>
-            <AppText variant="definition" className="text-center">
-                {word.definition}
-            </AppText>
+            <Definition word={word} className="text-center" />
         </View>
     );
 }

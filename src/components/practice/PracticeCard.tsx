@@ -30,7 +30,7 @@ export function PracticeCard({ word, frontFace }: { word: Word; frontFace: Pract
                     </View>
                     {/* The bookmark's label names the word. */}
                     {(isFlipped || !isMeaningFirst) && <BookmarkButton word={word} variant="ribbon" />}
-                    <Pressable role="button" onPress={flipCard} className="py-6 active:opacity-50">
+                    <Pressable role="button" onPress={flipCard} className="py-5 active:opacity-50">
                         <AppText variant="caption" color="secondaryText" className="text-center">
                             {isFlipped ? "Tap to turn back" : frontHint}
                         </AppText>

@@ -25,10 +25,10 @@ export function PracticeRun({ card, frontFace, onNext, onClose }: PracticeRunPro
                 title={`Card ${cardIndex + 1} of ${cardCount}`}
                 leftButton={<IconButton label="Close the cards" iconName="close" onPress={onClose} />}
             />
-            <ContentColumn className="pt-1">
+            <ContentColumn className="pb-2 pt-1">
                 <ProgressBar cardIndex={cardIndex} cardCount={cardCount} />
             </ContentColumn>
-            <ScrollContent key={word.id} className="pt-5">
+            <ScrollContent key={word.id} className="pt-3">
                 <PracticeCard word={word} frontFace={frontFace} />
             </ScrollContent>
             <Footer>

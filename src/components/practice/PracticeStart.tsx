@@ -40,7 +40,7 @@ function describeState({ pausedCard, candidateCount, options }: PracticeStartPro
     }
     return {
         title: `${formatCount(Math.min(candidateCount, MAX_PRACTICE_CARD_COUNT), "card")} to revisit`,
-        message: `Drawn from the words you have ${isBookmarkedOnly ? "saved" : "met"}.`,
+        message: `From the words you have ${isBookmarkedOnly ? "saved" : "met"}.`,
     };
 }
 

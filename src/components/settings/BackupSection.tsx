@@ -9,7 +9,7 @@ export function BackupSection() {
     return (
         <Section
             title="Your words"
-            footnote="Your words live only on this phone. A backup carries them to a new one, and restoring deletes nothing."
+            footnote="Dayleaf has no account to keep your words in. A backup carries them to a new phone, and restoring deletes nothing."
         >
             <RowGroup>
                 <ActionRow label="Save a backup" iconName="share-outline" onPress={shareBackup} />

@@ -11,7 +11,7 @@ export type Notice = {
 /** A settings row that reports a status. */
 export function NoticeRow({ iconName, message }: Notice) {
     return (
-        <View aria-live="polite" className="flex-row items-center gap-3 px-4 py-3.5">
+        <View accessible aria-live="polite" className="flex-row items-center gap-3 px-4 py-3.5">
             <Icon name={iconName} size={21} color="accent" />
             <AppText variant="caption" color="secondaryText" className="flex-1">
                 {message}

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { AppText } from "@/components/ui/AppText";
+import { AppText, SINGLE_LINE_TEXT_PROPS } from "@/components/ui/AppText";
 import { Ribbon } from "@/components/ui/Ribbon";
 import { Surface } from "@/components/ui/Surface";
 import { usePreviewWord } from "@/hooks/use-preview-word";
@@ -13,7 +13,7 @@ export function ThemePreview() {
             <Surface color="background">
                 <View className="gap-0.5 p-4">
                     <View className="flex-row flex-wrap items-baseline gap-x-2 pr-8">
-                        <AppText variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+                        <AppText variant="rowTitle" {...SINGLE_LINE_TEXT_PROPS}>
                             {word.headword}
                         </AppText>
                         <AppText variant="exampleSmall" color="accent">

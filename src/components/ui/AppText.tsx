@@ -1,4 +1,4 @@
-import { Text, type TextProps } from "react-native";
+import { Platform, Text, type TextProps } from "react-native";
 
 const VARIANT_CLASSES = {
     numeral: "font-display text-numeral",
@@ -7,6 +7,7 @@ const VARIANT_CLASSES = {
     rowTitle: "font-display text-row-title",
     header: "font-display text-header uppercase tracking-[2.4px]",
     definition: "font-serif text-definition",
+    definitionSmall: "font-serif text-row-title",
     body: "font-serif text-body",
     summary: "font-serif text-control",
     example: "font-serif-italic text-example",
@@ -27,8 +28,16 @@ const COLOR_CLASSES = {
     background: "text-background",
 };
 
+/** Props for text that shrinks to stay on one line. */
+export const SINGLE_LINE_TEXT_PROPS = {
+    numberOfLines: 1,
+    adjustsFontSizeToFit: true,
+    // On iOS, a fixed line height can exceed the pixel-rounded frame at every font size, which shrinks the text to 4 pt.
+    style: Platform.select({ ios: { lineHeight: undefined } }),
+};
+
 /** Props for a label in a cell of fixed width: it grows little with the system font scale and stays on one line. */
-export const COMPACT_TEXT_PROPS = { maxFontSizeMultiplier: 1.3, numberOfLines: 1, adjustsFontSizeToFit: true };
+export const COMPACT_TEXT_PROPS = { ...SINGLE_LINE_TEXT_PROPS, maxFontSizeMultiplier: 1.3 };
 
 type AppTextProps = TextProps & {
     variant: keyof typeof VARIANT_CLASSES;

@@ -12,7 +12,7 @@ type HeaderProps = {
 /** The centered title of a screen, with an optional icon button on each side. */
 export function Header({ title, leftButton, rightButton }: HeaderProps) {
     return (
-        <View className="min-h-14 w-full max-w-content flex-row items-center self-center px-2">
+        <View className="min-h-14 w-full max-w-content flex-row items-center self-center px-1">
             <View className="w-12">{leftButton}</View>
             <AppText role="heading" variant="header" className="flex-1 text-center" {...COMPACT_TEXT_PROPS}>
                 {title}

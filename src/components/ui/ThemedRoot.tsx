@@ -1,3 +1,4 @@
+import { NavigationBar } from "expo-navigation-bar";
 import * as SplashScreen from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import * as SystemUI from "expo-system-ui";
@@ -19,9 +20,11 @@ export function ThemedRoot({ theme, children }: PropsWithChildren<{ theme: Theme
         SplashScreen.hide();
     }, []);
 
+    const systemIconStyle = theme.mode === "dark" ? "light" : "dark";
     return (
         <ThemeScope theme={theme} className="flex-1">
-            <StatusBar style={theme.mode === "dark" ? "light" : "dark"} animated />
+            <StatusBar style={systemIconStyle} animated />
+            <NavigationBar style={systemIconStyle} />
             {children}
         </ThemeScope>
     );

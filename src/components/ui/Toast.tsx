@@ -5,11 +5,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { AppText } from "@/components/ui/AppText";
 import { Icon, type IconName } from "@/components/ui/Icon";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 
 const FADE_DURATION_MS = 180;
 const HOLD_DURATION_MS = 2200;
-/** Clears the tab bar and a full-width button above it. */
-const BOTTOM_OFFSET = 170;
 
 type ToastProps = {
     message: string;
@@ -21,6 +20,8 @@ type ToastProps = {
 /** A brief message that fades in and out above the tab bar and does not intercept touches. */
 export function Toast({ message, iconName, onEnd }: ToastProps) {
     const insets = useSafeAreaInsets();
+    // Above the tab bar, and also above a word card's origin line where there is room.
+    const bottomOffset = useIsShortWindow() ? 72 : 176;
     const opacity = useSharedValue(0);
     const handleEnd = useEffectEvent(onEnd);
 
@@ -36,7 +37,7 @@ export function Toast({ message, iconName, onEnd }: ToastProps) {
     return (
         <View
             className="pointer-events-none absolute inset-x-5 items-center"
-            style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+            style={{ bottom: insets.bottom + bottomOffset }}
         >
             <Animated.View style={{ opacity, maxWidth: "100%" }}>
                 <View

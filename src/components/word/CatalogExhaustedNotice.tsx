@@ -12,7 +12,7 @@ export function CatalogExhaustedNotice() {
         <View className="pb-4">
             <IllustratedMessage
                 title="You have met every word"
-                message={`All ${WORDS.length} are in History. This was the last.`}
+                message={`All ${WORDS.length} are in your History.`}
                 hasIllustration={false}
             />
             <Button label="Practice your words" onPress={() => navigation.navigate("Tabs", { screen: "Practice" })} />

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { BookmarkButton } from "@/components/word/BookmarkButton";
 import { CalendarDate } from "@/components/word/CalendarDate";
+import { Definition } from "@/components/word/Definition";
 import { Example } from "@/components/word/Example";
 import { Headword } from "@/components/word/Headword";
 import { PronunciationButton } from "@/components/word/PronunciationButton";
@@ -24,9 +25,7 @@ export function WordCard({ date, word }: DatedWord) {
                         {word.partOfSpeech}
                     </AppText>
                 </View>
-                <AppText variant="definition" className="mt-6">
-                    {word.definition}
-                </AppText>
+                <Definition word={word} className="mt-5" />
                 <Example word={word} className="mt-4" />
             </View>
 
