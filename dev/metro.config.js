@@ -8,9 +8,9 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [repositoryRoot];
 config.resolver.assetExts.push("wasm");
 
+// Tailwind reads its config from the working directory, so Expo CLI must run in the repository root.
 module.exports = withNativeWind(config, {
     input: path.join(repositoryRoot, "global.css"),
-    configPath: path.join(repositoryRoot, "tailwind.config.ts"),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
 });
