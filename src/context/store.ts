@@ -4,7 +4,7 @@ import type { DailyAssignment } from "@/models/daily-assignment";
 import type { Services } from "@/models/services";
 import type { Settings } from "@/models/settings";
 import type { DatedWord } from "@/models/word";
-import { listAssignments } from "@/storage/assignment-storage";
+import { countAssignments, listAssignments } from "@/storage/assignment-storage";
 import { listBookmarks } from "@/storage/bookmark-storage";
 import { getSettings } from "@/storage/settings-storage";
 import { refreshDailyWord } from "@/tasks/refresh-daily-word";
@@ -24,6 +24,7 @@ export type StoreState = {
     bookmarkedWordIds: ReadonlySet<string>;
     /** `true` until the running refresh has completed its assignment step. */
     isAssigning: boolean;
+    hasAssignmentFailed: boolean;
     /** The number of refreshes that have completed their assignment step. */
     refreshCount: number;
     reloadSettings(): void;
@@ -45,14 +46,18 @@ export function createAppStore(services: Services): StoreApi<StoreState> {
         return new Set(listBookmarks(database).map((bookmark) => bookmark.wordId));
     }
 
-    function completeAssignment(today: string) {
+    function completeAssignment(today: string, isSuccessful: boolean) {
         const { assignments, refreshCount } = store.getState();
-        const storedData = loadAssignments();
         // Assignments are append-only, so an equal count means equal rows, and the lists need not render again.
-        if (storedData.assignments.length !== assignments.length) {
-            store.setState(storedData);
+        if (countAssignments(database) !== assignments.length) {
+            store.setState(loadAssignments());
         }
-        store.setState({ today, isAssigning: false, refreshCount: refreshCount + 1 });
+        store.setState({
+            today,
+            isAssigning: false,
+            hasAssignmentFailed: !isSuccessful,
+            refreshCount: refreshCount + 1,
+        });
     }
 
     const store = createStore<StoreState>((setState, getState) => ({
@@ -61,6 +66,7 @@ export function createAppStore(services: Services): StoreApi<StoreState> {
         ...loadAssignments(),
         bookmarkedWordIds: loadBookmarkedWordIds(),
         isAssigning: true,
+        hasAssignmentFailed: false,
         refreshCount: 0,
         reloadSettings: () => setState({ settings: getSettings(database) }),
         reloadBookmarks: () => setState({ bookmarkedWordIds: loadBookmarkedWordIds() }),

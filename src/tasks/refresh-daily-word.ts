@@ -20,18 +20,20 @@ async function runStep(operation: string, step: () => void | Promise<void>): Pro
  * Brings the assignments, the widget and the wallpaper up to date. It is idempotent, and a failed step is logged
  * without stopping the others.
  *
- * @param onAssignmentComplete - Called with the date of the assignment step, successful or not, before the slower steps.
+ * @param onAssignmentComplete - Called with the date and the outcome of the assignment step, before the slower steps.
  */
 export async function refreshDailyWord(
     services: RefreshServices,
-    onAssignmentComplete?: (date: string) => void,
+    onAssignmentComplete?: (date: string, isSuccessful: boolean) => void,
 ): Promise<void> {
     const { getDatabase, clock, widget } = services;
 
     const isTimelineRecorded = await runStep("record the displayed words", () => recordDisplayedWords(services));
     const today = clock.getLocalDate();
-    await runStep("assign today's word", () => assignWord(getDatabase(), today, clock.getTimestamp()));
-    onAssignmentComplete?.(today);
+    const isAssigned = await runStep("assign today's word", () =>
+        assignWord(getDatabase(), today, clock.getTimestamp()),
+    );
+    onAssignmentComplete?.(today, isAssigned);
 
     // Updating the widget overwrites the timeline, which is the only record of the words that it displayed.
     if (isTimelineRecorded) {
