@@ -4,15 +4,15 @@ import { useRunWrite } from "@/hooks/use-run-write";
 import { deleteBookmark, insertBookmark } from "@/storage/bookmark-storage";
 import { logError } from "@/utils/log";
 
-/** Returns the bookmark state of `wordId`, and a toggle that returns whether its write succeeded. */
+/** Returns the bookmark state of `wordId` and a function that toggles it. */
 export function useBookmark(wordId: string) {
     const { clock, haptics } = useServices();
     const runWrite = useRunWrite();
     const isBookmarked = useStoreState((state) => state.bookmarkedWordIds.has(wordId));
     const reloadBookmarks = useStoreState((state) => state.reloadBookmarks);
 
-    function toggleBookmark(): boolean {
-        return runWrite(`toggle the bookmark of word ${wordId}`, (database) => {
+    function toggleBookmark() {
+        runWrite(`toggle the bookmark of word ${wordId}`, (database) => {
             if (isBookmarked) {
                 deleteBookmark(database, wordId);
             } else {

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useDeferredValue } from "react";
 
 import type { TabParamList } from "@/models/routes";
 import { TabBar } from "@/navigation/TabBar";
@@ -12,13 +13,15 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** The five main screens. */
 export function TabNavigator() {
+    // `true` for the first render only: the two largest tabs then mount in the background, before their first visit.
+    const lazy = useDeferredValue(false, true);
     return (
         <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
             <Tab.Screen name="Today" component={TodayScreen} />
-            <Tab.Screen name="History" component={HistoryScreen} />
+            <Tab.Screen name="History" component={HistoryScreen} options={{ lazy }} />
             <Tab.Screen name="Saved" component={SavedScreen} />
             <Tab.Screen name="Practice" component={PracticeScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} />
+            <Tab.Screen name="Settings" component={SettingsScreen} options={{ lazy }} />
         </Tab.Navigator>
     );
 }

@@ -136,12 +136,14 @@ describe("“Try again” shows today's word after", () => {
     it("a screen throws", async () => {
         captureErrorLogs(/Simulated render failure/);
         const { services, word } = await launchSeededApp();
-        services.lockScreen.isWallpaperSupported = () => {
+        const hasClipSpy = jest.spyOn(services.audioPlayer, "hasClip").mockImplementation(() => {
             throw new Error("Simulated render failure");
-        };
-        await openTab("Settings");
+        });
+        await openTab("Practice");
+        await pressButton("Start");
         expect(getHeading("Something went wrong")).toBeVisible();
 
+        hasClipSpy.mockRestore();
         await pressButton("Try again");
 
         expect(getHeading(word.headword)).toBeVisible();

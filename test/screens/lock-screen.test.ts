@@ -76,6 +76,7 @@ describe("the setting", () => {
     it("is replaced by this platform's explanation where it is unsupported", async () => {
         const { services } = await launchSeededApp();
         services.lockScreen.behavior = "unsupported";
+        await relaunchApp(services);
 
         await openTab("Settings");
 

@@ -1,5 +1,5 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { useRef, useState } from "react";
+import { useDeferredValue, useRef, useState } from "react";
 import { KeyboardAvoidingView, type FlatList } from "react-native";
 
 import { Button } from "@/components/controls/Button";
@@ -20,9 +20,11 @@ type SearchableWordListProps = {
 /** A word list under a search box that filters it. Its parent must be `Screen`, for the keyboard offset. */
 export function SearchableWordList({ entries, hasMonthHeadings = false }: SearchableWordListProps) {
     const [query, setQuery] = useState("");
+    const deferredQuery = useDeferredValue(query);
     const listRef = useRef<FlatList<DatedWord>>(null);
     const isShortWindow = useIsShortWindow();
-    const matchingEntries = searchWords(entries, query);
+    const matchingEntries = searchWords(entries, deferredQuery);
+    const isFiltered = deferredQuery.trim() !== "";
     useScrollToTop(listRef);
 
     function changeQuery(nextQuery: string) {
@@ -36,11 +38,17 @@ export function SearchableWordList({ entries, hasMonthHeadings = false }: Search
                 <SearchField query={query} onChangeQuery={changeQuery} />
             </ContentColumn>
             {matchingEntries.length > 0 ? (
-                <WordList ref={listRef} entries={matchingEntries} hasMonthHeadings={hasMonthHeadings} />
+                <WordList
+                    ref={listRef}
+                    entries={matchingEntries}
+                    // Matches are spread over many months, so headings would separate almost every row.
+                    hasMonthHeadings={hasMonthHeadings && !isFiltered}
+                    isFiltered={isFiltered}
+                />
             ) : (
                 <ScrollContent>
                     <IllustratedMessage
-                        title={`No words match “${query.trim()}”`}
+                        title={`No words match “${deferredQuery.trim()}”`}
                         message="Check the spelling, or try fewer letters."
                         emblem="search"
                         hasIllustration={!isShortWindow}

@@ -11,11 +11,13 @@ type WordListProps = {
     entries: readonly DatedWord[];
     /** Requires `entries` to be sorted by date. */
     hasMonthHeadings: boolean;
+    /** Each keystroke renders every mounted row of a filtered list, so it mounts fewer off screen. */
+    isFiltered: boolean;
     ref: Ref<FlatList<DatedWord>>;
 };
 
 /** The virtualized list of History and Saved. */
-export function WordList({ entries, hasMonthHeadings, ref }: WordListProps) {
+export function WordList({ entries, hasMonthHeadings, isFiltered, ref }: WordListProps) {
     function isSameGroup(entry: DatedWord, neighbor: DatedWord | undefined): boolean {
         if (!neighbor) {
             return false;
@@ -52,10 +54,11 @@ export function WordList({ entries, hasMonthHeadings, ref }: WordListProps) {
         <FlatList
             ref={ref}
             data={entries}
-            keyExtractor={(entry) => entry.word.id}
+            // Index keys let each keystroke update the mounted rows instead of replacing them.
+            keyExtractor={({ word }, index) => (isFiltered ? String(index) : word.id)}
             renderItem={renderEntry}
             initialNumToRender={9}
-            windowSize={5}
+            windowSize={isFiltered ? 2 : 5}
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
             contentContainerClassName={`${CONTENT_COLUMN_CLASSES} pb-4 pt-1`}

@@ -1,11 +1,6 @@
+import { useState } from "react";
 import { Pressable } from "react-native";
-import Animated, {
-    useAnimatedStyle,
-    useSharedValue,
-    withSequence,
-    withSpring,
-    withTiming,
-} from "react-native-reanimated";
+import Animated, { css } from "react-native-reanimated";
 
 import { Icon } from "@/components/ui/Icon";
 import { Ribbon } from "@/components/ui/Ribbon";
@@ -18,6 +13,11 @@ const VARIANT_CLASSES = {
     icon: "min-h-12 w-12 items-center justify-center self-stretch",
 };
 
+const SPRING_STYLE = {
+    animationName: css.keyframes({ "30%": { transform: [{ scale: 1.18 }] }, "65%": { transform: [{ scale: 0.96 }] } }),
+    animationDuration: 330,
+};
+
 type BookmarkButtonProps = {
     word: Word;
     variant: keyof typeof VARIANT_CLASSES;
@@ -26,15 +26,13 @@ type BookmarkButtonProps = {
 /** Toggles the bookmark of `word`: filled and gold when it is bookmarked, an outline when it is not. */
 export function BookmarkButton({ word, variant }: BookmarkButtonProps) {
     const { isBookmarked, toggleBookmark } = useBookmark(word.id);
-    const scale = useSharedValue(1);
-    const scaleStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+    // Only a press animates, not a row that mounts or that a search reuses for another bookmarked word.
+    const [pressedWordId, setPressedWordId] = useState<string | null>(null);
+    const isAnimated = isBookmarked && pressedWordId === word.id;
 
     function handlePress() {
-        if (toggleBookmark()) {
-            scale.set(
-                withSequence(withTiming(1.15, { duration: 80 }), withSpring(1, { duration: 250, dampingRatio: 0.5 })),
-            );
-        }
+        setPressedWordId(word.id);
+        toggleBookmark();
     }
 
     return (
@@ -44,7 +42,7 @@ export function BookmarkButton({ word, variant }: BookmarkButtonProps) {
             onPress={handlePress}
             className={`active:opacity-60 ${VARIANT_CLASSES[variant]}`}
         >
-            <Animated.View style={[scaleStyle, variant === "ribbon" && { transformOrigin: "top" }]}>
+            <Animated.View style={[isAnimated && SPRING_STYLE, variant === "ribbon" && { transformOrigin: "top" }]}>
                 {variant === "ribbon" ? (
                     <Ribbon width={30} isFilled={isBookmarked} />
                 ) : (
