@@ -1,4 +1,5 @@
 import { Modal, ScrollView, View } from "react-native";
+import { useReducedMotion } from "react-native-reanimated";
 
 import { Button } from "@/components/controls/Button";
 import { AppText } from "@/components/ui/AppText";
@@ -14,13 +15,14 @@ export type DialogContent = {
 /** A modal message with one button. Android's back button also closes it. */
 export function Dialog({ iconName, title, paragraphs, onClose }: DialogContent & { onClose: () => void }) {
     const theme = useTheme();
+    const isMotionReduced = useReducedMotion();
     const backdropClass = theme.mode === "light" ? "bg-primary/50" : "bg-background/80";
     return (
         <Modal
             transparent
             statusBarTranslucent
             navigationBarTranslucent
-            animationType="fade"
+            animationType={isMotionReduced ? "none" : "fade"}
             aria-label={title}
             onRequestClose={onClose}
         >

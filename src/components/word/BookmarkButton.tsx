@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { Pressable } from "react-native";
-import Animated, { css } from "react-native-reanimated";
+import Animated, { css, useReducedMotion } from "react-native-reanimated";
 
 import { Icon } from "@/components/ui/Icon";
 import { Ribbon } from "@/components/ui/Ribbon";
@@ -28,7 +28,8 @@ export function BookmarkButton({ word, variant }: BookmarkButtonProps) {
     const { isBookmarked, toggleBookmark } = useBookmark(word.id);
     // Only a press animates, not a row that mounts or that a search reuses for another bookmarked word.
     const [pressedWordId, setPressedWordId] = useState<string | null>(null);
-    const isAnimated = isBookmarked && pressedWordId === word.id;
+    const isMotionReduced = useReducedMotion();
+    const isAnimated = isBookmarked && pressedWordId === word.id && !isMotionReduced;
 
     function handlePress() {
         setPressedWordId(word.id);
