@@ -3,23 +3,41 @@ import { test } from "@playwright/test";
 import { ALL_SCENARIOS } from "../preview/all-scenarios";
 import { DESKTOP_VIEWPORT, getButton, openTab, PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from "../preview/preview-page";
 import { getLongestWord } from "../preview/sample-backup";
-import { openScenario } from "../preview/scenario";
+import { openScenario, type Scenario } from "../preview/scenario";
 
 const OUTPUT_DIRECTORY = "screenshots";
 const THEME_IDS = ["ivory", "midnight"];
+const README_THEME_IDS: Record<string, string> = {
+    "first-run-selected": "ivory",
+    today: "ivory",
+    history: "sage",
+    "practice-back": "emerald",
+    settings: "plum",
+};
 
 // The wallpaper takes its size from the screen.
 test.use({ contextOptions: { screen: PHONE_VIEWPORT } });
 
+function registerScreenshot(directoryName: string, scenario: Scenario, themeId: string, viewport = PHONE_VIEWPORT) {
+    const path = `${OUTPUT_DIRECTORY}/${directoryName}/${scenario.name}.png`;
+    test(path, async ({ page }) => {
+        await page.setViewportSize(viewport);
+        await openScenario(page, scenario, themeId);
+        await page.screenshot({ path });
+    });
+}
+
+for (const scenario of ALL_SCENARIOS) {
+    const themeId = README_THEME_IDS[scenario.name];
+    if (themeId) {
+        registerScreenshot("readme", scenario, themeId);
+    }
+}
+
 for (const themeId of THEME_IDS) {
     for (const viewport of [PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT]) {
         for (const scenario of ALL_SCENARIOS) {
-            const path = `${OUTPUT_DIRECTORY}/${themeId}-${viewport.width}/${scenario.name}.png`;
-            test(path, async ({ page }) => {
-                await page.setViewportSize(viewport);
-                await openScenario(page, scenario, themeId);
-                await page.screenshot({ path });
-            });
+            registerScreenshot(`${themeId}-${viewport.width}`, scenario, themeId, viewport);
         }
     }
 
