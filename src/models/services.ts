@@ -29,7 +29,7 @@ export type Haptics = {
 };
 
 /** A word that was published to the widget for a local date. */
-type TimelineEntry = {
+export type TimelineEntry = {
     date: string;
     wordId: string;
 };

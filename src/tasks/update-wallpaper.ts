@@ -3,15 +3,9 @@ import type { WallpaperFailure } from "@/models/settings";
 import { getSettings, updateSettings } from "@/storage/settings-storage";
 import { listWallpaperImages } from "@/tasks/wallpaper-images";
 
-/** Returns the URI of today's image if the setting is on, the image is cached and it is not yet set; else `null`. */
-export function findPendingWallpaperUri(services: RefreshServices): string | null {
-    const { lockScreenEnabled, lastWallpaperDate } = getSettings(services.getDatabase());
-    if (!lockScreenEnabled || lastWallpaperDate === services.clock.getLocalDate()) {
-        return null;
-    }
-
-    const image = listWallpaperImages(services).find(({ isToday }) => isToday);
-    return image ? services.wallpaperCache.findImageUri(image.fileName) : null;
+/** Returns whether today's word is on the lock screen in the current theme. */
+export function isWallpaperCurrent({ getDatabase, clock }: RefreshServices): boolean {
+    return getSettings(getDatabase()).lastWallpaperDate === clock.getLocalDate();
 }
 
 function disableWallpaper({ getDatabase, wallpaperCache }: RefreshServices, wallpaperFailure: WallpaperFailure): void {
@@ -47,13 +41,14 @@ export async function updateWallpaper(services: RefreshServices): Promise<void> 
         return;
     }
 
-    services.wallpaperCache.deleteImagesExcept(listWallpaperImages(services).map(({ fileName }) => fileName));
-    const wallpaperUri = findPendingWallpaperUri(services);
-    if (!wallpaperUri) {
-        return;
-    }
     try {
-        await setWallpaper(services, wallpaperUri);
+        const images = listWallpaperImages(services);
+        services.wallpaperCache.deleteImagesExcept(images.map(({ fileName }) => fileName));
+        const todayImage = images.find(({ isToday }) => isToday);
+        const wallpaperUri = todayImage && services.wallpaperCache.findImageUri(todayImage.fileName);
+        if (wallpaperUri && !isWallpaperCurrent(services)) {
+            await setWallpaper(services, wallpaperUri);
+        }
     } catch (error) {
         if (getSettings(database).lockScreenEnabled) {
             updateSettings(database, { wallpaperFailure: "error" });

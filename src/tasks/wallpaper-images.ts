@@ -1,7 +1,6 @@
 import type { RefreshServices } from "@/models/services";
 import type { Word } from "@/models/word";
 import { loadWidgetContent } from "@/tasks/load-widget-content";
-import { getWallpaperFileName } from "@/utils/wallpaper-file-name";
 
 export type WallpaperImage = {
     word: Word;
@@ -14,7 +13,7 @@ export function listWallpaperImages(services: RefreshServices): WallpaperImage[]
     const { today, theme, schedule } = loadWidgetContent(services);
     return schedule.map(({ date, word }) => ({
         word,
-        fileName: getWallpaperFileName(word.id, theme.id),
+        fileName: `${word.id}-${theme.id}.png`,
         isToday: date === today,
     }));
 }

@@ -46,10 +46,12 @@ it("schedules the daily refresh on Android only", () => {
     expect(fakeDeviceModule.scheduleDailyRefresh?.mock.calls.length).toBe(Platform.select({ android: 1 }));
 });
 
-it("keeps the splash screen visible until the app hides it", async () => {
+it("disables the automatic hiding of the splash screen, and hides it at mount", async () => {
+    expect(preventAutoHideAsync).toHaveBeenCalledTimes(1);
+    jest.mocked(hide).mockClear();
+
     await launchApp();
 
-    expect(preventAutoHideAsync).toHaveBeenCalledTimes(1);
     expect(hide).toHaveBeenCalled();
 });
 

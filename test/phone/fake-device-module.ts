@@ -18,7 +18,7 @@ export const fakeDeviceModule = {
             isSetWallpaperAllowed: () => true,
             setLockScreenWallpaper: jest.fn(async () => true),
         },
-        ios: { getWidgetCount: async () => 0 },
+        ios: { getWidgetCount: jest.fn(async () => 0) },
     }),
 };
 

@@ -5,10 +5,9 @@ import { AppRegistry, PixelRatio } from "react-native";
 import { getTheme } from "@/data/themes";
 import { registerWidgetTask } from "@/services/widget";
 import { updateSettings } from "@/storage/settings-storage";
-import { loadWidgetContent } from "@/tasks/load-widget-content";
 import { refreshDailyWord } from "@/tasks/refresh-daily-word";
 import { updateWallpaper } from "@/tasks/update-wallpaper";
-import { getWallpaperFileName } from "@/utils/wallpaper-file-name";
+import { listWallpaperImages } from "@/tasks/wallpaper-images";
 
 import { captureErrorLogs } from "../support/error-logs";
 import { advanceDays, createWidgetServices, listHistory, type WidgetServices } from "./widget-services";
@@ -36,9 +35,8 @@ function getWallpaperUri(wordId: string): string {
 async function launchAppWithWallpaper(): Promise<void> {
     updateSettings(services.database, { lockScreenEnabled: true });
     await refreshDailyWord(services);
-    const { schedule, theme } = loadWidgetContent(services);
-    for (const { word } of schedule) {
-        await services.wallpaperCache.saveImage(getWallpaperFileName(word.id, theme.id), getWallpaperUri(word.id));
+    for (const { word, fileName } of listWallpaperImages(services)) {
+        await services.wallpaperCache.saveImage(fileName, getWallpaperUri(word.id));
     }
     await updateWallpaper(services);
 }
@@ -154,6 +152,20 @@ describe("a widget event", () => {
 
         expect(listTreeTexts(getDrawnTree())).toContain("SATURDAY 9 JANUARY");
     });
+
+    it.each(["refused", "incompatible", "error"] as const)(
+        "assigns no word without a widget when the lock screen's behavior is %s",
+        async (behavior) => {
+            captureErrorLogs();
+            androidWidgetModule.placedWidgets = [];
+            await launchAppWithWallpaper();
+            services.lockScreen.behavior = behavior;
+
+            await runMidnightAlarms(3);
+
+            expect(listHistory(services)).toHaveLength(1);
+        },
+    );
 
     it("assigns no word on WIDGET_DELETED", async () => {
         await runHeadlessTask({ ...MEDIUM_WIDGET, widgetAction: "WIDGET_DELETED" });

@@ -1,9 +1,8 @@
-import "../phone/fake-device-module";
+import { fakeDeviceModule } from "../phone/fake-device-module";
 import { appGroup } from "./fake-ios-widget-module";
 
 import { findWord, WORDS } from "@/data/catalog";
 import { getTheme } from "@/data/themes";
-import { DayleafDevice } from "@/modules/dayleaf-device";
 import { insertAssignment } from "@/storage/assignment-storage";
 import { updateSettings } from "@/storage/settings-storage";
 import { loadWidgetContent } from "@/tasks/load-widget-content";
@@ -11,6 +10,7 @@ import { refreshDailyWord } from "@/tasks/refresh-daily-word";
 import { shiftDate } from "@/utils/date";
 import type { IosWidgetProps } from "@/widget/ios/timeline";
 
+import { captureErrorLogs } from "../support/error-logs";
 import { advanceDays, createWidgetServices, listHistory, type WidgetServices } from "./widget-services";
 
 let services: WidgetServices;
@@ -30,7 +30,7 @@ function advanceFiveDays(): string[] {
 
 beforeEach(async () => {
     appGroup.timeline = [];
-    jest.mocked(DayleafDevice.getWidgetCount).mockResolvedValue(1);
+    fakeDeviceModule.getWidgetCount.mockResolvedValue(1);
     services = await createWidgetServices();
 });
 
@@ -55,8 +55,20 @@ describe("a launch after five days with the app closed", () => {
         expect(getDisplayedProps().wordId).toBe(displayedWordIds[4]);
     });
 
+    it("adds the same five words when the first read of the widget count fails", async () => {
+        captureErrorLogs();
+        const displayedWordIds = advanceFiveDays();
+        fakeDeviceModule.getWidgetCount.mockRejectedValueOnce(new Error("Simulated WidgetKit failure"));
+
+        await refreshDailyWord(services);
+        await refreshDailyWord(services);
+
+        const assignedWordIds = listHistory(services).map(({ word }) => word.id);
+        expect(assignedWordIds.slice(1)).toEqual(displayedWordIds);
+    });
+
     it("assigns no word to the missed days when no widget is placed", async () => {
-        jest.mocked(DayleafDevice.getWidgetCount).mockResolvedValue(0);
+        fakeDeviceModule.getWidgetCount.mockResolvedValue(0);
         advanceFiveDays();
 
         await refreshDailyWord(services);

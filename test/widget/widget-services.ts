@@ -6,16 +6,13 @@ import type { Services } from "@/models/services";
 import type { DatedWord } from "@/models/word";
 import { widget } from "@/services/widget";
 import { listAssignments } from "@/storage/assignment-storage";
-import { updateSettings } from "@/storage/settings-storage";
 import { listAssignedWords } from "@/utils/word/assigned-words";
 
-import { createTestServices } from "../support/test-services";
+import { createSeededServices } from "../support/stored-data";
 
 /** Creates test services that have the platform's real widget service and a selected level. */
 export async function createWidgetServices() {
-    const services = { ...(await createTestServices()), widget };
-    updateSettings(services.database, { level: "advanced" });
-    return services;
+    return { ...(await createSeededServices(0)), widget };
 }
 
 export type WidgetServices = Awaited<ReturnType<typeof createWidgetServices>>;

@@ -1,4 +1,0 @@
-/** Returns the wallpaper cache's file name for the image of `wordId` in `themeId`. */
-export function getWallpaperFileName(wordId: string, themeId: string): string {
-    return `${wordId}-${themeId}.png`;
-}
