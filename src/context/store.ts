@@ -27,6 +27,9 @@ export type StoreState = {
     hasAssignmentFailed: boolean;
     /** The number of refreshes that have completed their assignment step. */
     refreshCount: number;
+    /** `true` while the open app captures the wallpapers of the next days. */
+    isCapturingWallpapers: boolean;
+    setIsCapturingWallpapers(isCapturingWallpapers: boolean): void;
     reloadSettings(): void;
     reloadBookmarks(): void;
     /** Runs `refreshDailyWord` and reloads what it changes. Never rejects. */
@@ -68,6 +71,8 @@ export function createAppStore(services: Services): StoreApi<StoreState> {
         isAssigning: true,
         hasAssignmentFailed: false,
         refreshCount: 0,
+        isCapturingWallpapers: false,
+        setIsCapturingWallpapers: (isCapturingWallpapers) => setState({ isCapturingWallpapers }),
         reloadSettings: () => setState({ settings: getSettings(database) }),
         reloadBookmarks: () => setState({ bookmarkedWordIds: loadBookmarkedWordIds() }),
         async runRefresh() {

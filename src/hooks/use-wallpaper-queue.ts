@@ -14,10 +14,16 @@ export function useWallpaperQueue() {
     const { wallpaperCache } = services;
     const runWrite = useRunWrite();
     const reloadSettings = useStoreState((state) => state.reloadSettings);
+    const setIsCapturingWallpapers = useStoreState((state) => state.setIsCapturingWallpapers);
     const [missingImages, setMissingImages] = useState(() =>
         listWallpaperImages(services).filter(({ fileName }) => !wallpaperCache.findImageUri(fileName)),
     );
+    const isCapturing = missingImages.length > 0;
     const isMountedRef = useRef(false);
+
+    useEffect(() => {
+        setIsCapturingWallpapers(isCapturing);
+    }, [isCapturing, setIsCapturingWallpapers]);
 
     useEffect(() => {
         isMountedRef.current = true;

@@ -103,10 +103,15 @@ describe("the setting", () => {
 });
 
 describe("the image", () => {
-    it("has the word, the pronunciation and the definition, hidden from screen readers", async () => {
+    it("has the word, the pronunciation and the definition", async () => {
         const { word } = await enableLockScreen();
 
         expect(queryCaptureView()).toHaveTextContent(word.headword + word.pronunciation + word.definition);
+    });
+
+    it("is hidden from screen readers", async () => {
+        const { word } = await enableLockScreen();
+
         expect(screen.queryByText(word.pronunciation)).not.toBeOnTheScreen();
     });
 
@@ -132,13 +137,43 @@ describe("the image", () => {
 });
 
 describe("the capture queue", () => {
-    it("caches today's image and the next 30, and sets only today's", async () => {
+    it("caches today's image and the next 30", async () => {
         const { services } = await enableLockScreen();
 
         await runAllCaptures();
 
         expect(services.wallpaperCache.urisByFileName.size).toBe(31);
+    });
+
+    it("sets only today's image", async () => {
+        const { services } = await enableLockScreen();
+
+        await runAllCaptures();
+
         expect(services.lockScreen.wallpaperUris).toEqual(["file:///capture-1.png"]);
+    });
+
+    it("asks the user to keep the app open until it is empty", async () => {
+        await enableLockScreen();
+        await runCapture();
+        expect(screen.getByText(/Keep Dayleaf open/)).toBeVisible();
+
+        await runAllCaptures();
+
+        expect(screen.queryByText(/Keep Dayleaf open/)).not.toBeOnTheScreen();
+    });
+
+    it("reports a cache that cannot be read in Settings, without replacing the app", async () => {
+        captureErrorLogs(/Simulated cache failure/);
+        const { services } = await enableLockScreen();
+        services.wallpaperCache.findImageUri = () => {
+            throw new Error("Simulated cache failure");
+        };
+
+        await relaunchApp(services);
+        await openTab("Settings");
+
+        expect(screen.getByText(ERROR_PATTERN)).toBeVisible();
     });
 
     it("lets the next day's launch set its cached image without a capture", async () => {

@@ -15,7 +15,7 @@ const DESIGN_WIDTH = 360;
 const MARGIN = 18;
 const PADDING = 28;
 
-/** The picture of a word that the share button sends. */
+/** The image of a word that the share button sends. */
 export function ShareCard({ word, width }: CaptureSize & { word: Word }) {
     const scale = width / DESIGN_WIDTH;
     const headwordFontSize = fitHeadwordFontSize(word.headword, DESIGN_WIDTH - 2 * (MARGIN + PADDING), 44);

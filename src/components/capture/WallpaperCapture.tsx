@@ -1,3 +1,4 @@
+import { ErrorBoundary } from "react-error-boundary";
 import { Dimensions } from "react-native";
 
 import { OffscreenCapture } from "@/components/capture/OffscreenCapture";
@@ -41,5 +42,10 @@ export function WallpaperCapture() {
     if (!isEnabled || refreshCount === 0) {
         return null;
     }
-    return <WallpaperQueue key={`${theme.id}-${refreshCount}`} />;
+    // A cache that cannot be read must not replace the app with its error screen. React logs the error.
+    return (
+        <ErrorBoundary key={`${theme.id}-${refreshCount}`} fallback={null}>
+            <WallpaperQueue />
+        </ErrorBoundary>
+    );
 }

@@ -11,10 +11,14 @@ import { useStoreState } from "@/context/store-context";
 import { useChangeSettings } from "@/hooks/use-change-settings";
 import type { WallpaperFailure } from "@/models/settings";
 
-type WallpaperStatus = "off" | "pending" | "applied" | WallpaperFailure;
+type WallpaperStatus = "off" | "pending" | "capturing" | "applied" | WallpaperFailure;
 
 const STATUS_NOTICES: Record<Exclude<WallpaperStatus, "off">, Notice> = {
     pending: { iconName: "hourglass-outline", message: "Setting your lock screen…" },
+    capturing: {
+        iconName: "hourglass-outline",
+        message: "Today’s word is on your lock screen. Keep Dayleaf open a moment while it prepares the next 30 days.",
+    },
     applied: { iconName: "checkmark-circle", message: "Today’s word is on your lock screen." },
     refused: {
         iconName: "alert-circle-outline",
@@ -34,14 +38,17 @@ const UNSUPPORTED_MESSAGE =
         ? "iOS doesn’t let apps change the lock screen picture. Add the Dayleaf lock screen widget instead: “About the widget” shows how."
         : "This phone can’t change the lock screen separately from the home screen. The widget shows today’s word instead.";
 
-function getWallpaperStatus({ settings, today }: StoreState): WallpaperStatus {
+function getWallpaperStatus({ settings, today, isCapturingWallpapers }: StoreState): WallpaperStatus {
     if (settings.wallpaperFailure) {
         return settings.wallpaperFailure;
     }
     if (!settings.lockScreenEnabled) {
         return "off";
     }
-    return settings.lastWallpaperDate === today ? "applied" : "pending";
+    if (settings.lastWallpaperDate !== today) {
+        return "pending";
+    }
+    return isCapturingWallpapers ? "capturing" : "applied";
 }
 
 function WallpaperRows() {

@@ -7,7 +7,7 @@ import { getShadowStyle } from "@/styles/shadow";
 
 const APP_ICON_COUNT = 4;
 
-/** A picture of the widget above a row of app icons on a home screen. */
+/** An image of the widget above a row of app icons on a home screen. */
 export function WidgetIllustration() {
     const theme = useTheme();
     const word = usePreviewWord();
