@@ -4,6 +4,7 @@ import { findWord, WORDS } from "@/data/catalog";
 
 import {
     advanceTime,
+    doubleTapButton,
     getButton,
     getHeading,
     getWordList,
@@ -111,6 +112,19 @@ describe("Saved", () => {
         await openTab("Saved");
 
         expect(listRowHeadwords()).toEqual(headwords.reverse());
+    });
+
+    it("removes one word on a double tap, although the next row moves under it", async () => {
+        const { words } = await launchSeededApp(2);
+        const [olderBookmark, newerBookmark] = words.map(({ headword }) => headword);
+        await openTab("History");
+        await pressButton(`Save ${olderBookmark}`);
+        await pressButton(`Save ${newerBookmark}`);
+        await openTab("Saved");
+
+        await doubleTapButton(`Remove ${newerBookmark} from saved`, `Remove ${olderBookmark} from saved`);
+
+        expect(listRowHeadwords()).toEqual([olderBookmark]);
     });
 
     it("shows the day and month of the assignment in the row, with no month heading", async () => {

@@ -4,6 +4,7 @@ import { FlatList, Keyboard, type ListRenderItemInfo } from "react-native";
 import { WordRow } from "@/components/list/WordRow";
 import { AppText } from "@/components/ui/AppText";
 import { CONTENT_COLUMN_CLASSES } from "@/components/ui/ContentColumn";
+import { useThrottle } from "@/hooks/use-throttle";
 import type { DatedWord } from "@/models/word";
 import { formatDate, getYearMonth } from "@/utils/date";
 
@@ -18,6 +19,9 @@ type WordListProps = {
 
 /** The virtualized list of History and Saved. */
 export function WordList({ entries, hasMonthHeadings, isFiltered, ref }: WordListProps) {
+    // In Saved, the next row moves under the finger, so a double tap would remove its bookmark too.
+    const runThrottled = useThrottle();
+
     function isSameGroup(entry: DatedWord, neighbor: DatedWord | undefined): boolean {
         if (!neighbor) {
             return false;
@@ -43,6 +47,7 @@ export function WordList({ entries, hasMonthHeadings, isFiltered, ref }: WordLis
                     word={entry.word}
                     date={entry.date}
                     dateCaption={hasMonthHeadings ? "weekday" : "month"}
+                    runRemoval={runThrottled}
                     isFirst={isFirst}
                     isLast={!isSameGroup(entry, entries[index + 1])}
                 />

@@ -16,10 +16,11 @@ type WordRowProps = {
     /** Consecutive rows form one card; the first and the last draw its corners. */
     isFirst: boolean;
     isLast: boolean;
+    runRemoval?: (removeBookmark: () => void) => void;
 };
 
 /** A list row that opens Word Detail, with a bookmark that toggles in place. */
-export const WordRow = memo(function WordRow({ word, date, dateCaption, isFirst, isLast }: WordRowProps) {
+export const WordRow = memo(function WordRow({ word, date, dateCaption, isFirst, isLast, runRemoval }: WordRowProps) {
     const navigation = useNavigation();
     const cornerClasses = `${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "rounded-b-card" : ""}`;
     const dateLabel = date ? `, ${formatDate(date, "EEEE d MMMM")}` : "";
@@ -61,7 +62,7 @@ export const WordRow = memo(function WordRow({ word, date, dateCaption, isFirst,
                     </AppText>
                 </View>
             </Pressable>
-            <BookmarkButton word={word} variant="icon" />
+            <BookmarkButton word={word} variant="icon" runRemoval={runRemoval} />
         </View>
     );
 });

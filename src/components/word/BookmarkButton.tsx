@@ -21,10 +21,12 @@ const SPRING_STYLE = {
 type BookmarkButtonProps = {
     word: Word;
     variant: keyof typeof VARIANT_CLASSES;
+    /** Runs the removal of the bookmark, or ignores it. By default it always runs. */
+    runRemoval?: (removeBookmark: () => void) => void;
 };
 
 /** Toggles the bookmark of `word`: filled and gold when it is bookmarked, an outline when it is not. */
-export function BookmarkButton({ word, variant }: BookmarkButtonProps) {
+export function BookmarkButton({ word, variant, runRemoval }: BookmarkButtonProps) {
     const { isBookmarked, toggleBookmark } = useBookmark(word.id);
     // Only a press animates, not a row that mounts or that a search reuses for another bookmarked word.
     const [pressedWordId, setPressedWordId] = useState<string | null>(null);
@@ -33,7 +35,11 @@ export function BookmarkButton({ word, variant }: BookmarkButtonProps) {
 
     function handlePress() {
         setPressedWordId(word.id);
-        toggleBookmark();
+        if (isBookmarked && runRemoval) {
+            runRemoval(toggleBookmark);
+        } else {
+            toggleBookmark();
+        }
     }
 
     return (
