@@ -20,7 +20,8 @@ function PhoneApp() {
 registerRootComponent(PhoneApp);
 
 // Android also evaluates this file, without mounting `PhoneApp`, to run the headless task.
+registerWidgetTask(services);
+
 if (Platform.OS === "android") {
-    registerWidgetTask(services);
     DayleafDevice.scheduleDailyRefresh();
 }

@@ -1,6 +1,7 @@
 import "../global.css";
 
 import { useFonts } from "expo-font";
+import { useEffect } from "react";
 import { ErrorBoundary, type FallbackProps } from "react-error-boundary";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 
@@ -16,6 +17,7 @@ import type { Services } from "@/models/services";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { ErrorScreen } from "@/screens/ErrorScreen";
 import { FONT_ASSETS } from "@/styles/fonts";
+import { logError } from "@/utils/log";
 
 /** Without the database the stored theme is unknown, so this error screen uses the default. */
 function DatabaseErrorScreen(props: FallbackProps) {
@@ -47,6 +49,12 @@ function AppContent() {
 /** The whole app. It renders nothing, behind the splash screen, until the fonts have loaded or failed to load. */
 export function App({ services }: { services: Services }) {
     const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+    useEffect(() => {
+        if (fontError) {
+            logError("load the fonts", fontError);
+        }
+    }, [fontError]);
+
     if (!areFontsLoaded && !fontError) {
         return null;
     }

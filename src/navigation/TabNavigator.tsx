@@ -13,15 +13,15 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 /** The five main screens. */
 export function TabNavigator() {
-    // `true` for the first render only: the two largest tabs then mount in the background, before their first visit.
-    const lazy = useDeferredValue(false, true);
+    // After the first render, React mounts the two largest tabs in the background, so that they open without delay.
+    const isFirstRender = useDeferredValue(false, true);
     return (
         <Tab.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
             <Tab.Screen name="Today" component={TodayScreen} />
-            <Tab.Screen name="History" component={HistoryScreen} options={{ lazy }} />
+            <Tab.Screen name="History" component={HistoryScreen} options={{ lazy: isFirstRender }} />
             <Tab.Screen name="Saved" component={SavedScreen} />
             <Tab.Screen name="Practice" component={PracticeScreen} />
-            <Tab.Screen name="Settings" component={SettingsScreen} options={{ lazy }} />
+            <Tab.Screen name="Settings" component={SettingsScreen} options={{ lazy: isFirstRender }} />
         </Tab.Navigator>
     );
 }

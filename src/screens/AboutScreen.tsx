@@ -12,7 +12,7 @@ const TOPICS = [
         title: "Privacy",
         paragraphs: [
             "Dayleaf never goes online and collects nothing. There is no account, and no ads, notifications or tracking.",
-            "Your words stay on this phone. Uninstalling the app erases them, so save a backup first.",
+            "Dayleaf sends your words nowhere. Uninstalling the app erases them, so save a backup first.",
         ],
     },
     {

@@ -12,7 +12,8 @@ import { findCurrentCard, listWords } from "@/utils/word/practice-cards";
 function PracticeContent() {
     const { session, isPaused, startSession, pauseSession, resumeSession, showNextCard, closeSummary } =
         usePracticeSession();
-    const [options, setOptions] = useState<PracticeOptions>(session ?? DEFAULT_PRACTICE_OPTIONS);
+    const { wordSource, frontFace } = session ?? DEFAULT_PRACTICE_OPTIONS;
+    const [options, setOptions] = useState<PracticeOptions>({ wordSource, frontFace });
     const candidateWordIds = usePracticeCandidates(options.wordSource);
     const handleStart = () => startSession(candidateWordIds, options);
 

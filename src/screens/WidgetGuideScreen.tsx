@@ -52,7 +52,7 @@ function IosGuide() {
     );
 }
 
-/** "About the widget": a picture of it, and how to add it on this platform. */
+/** "About the widget": an image of it, and how to add it on this platform. */
 export function WidgetGuideScreen() {
     return (
         <StackPage title="The widget">

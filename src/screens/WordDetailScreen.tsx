@@ -1,6 +1,5 @@
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { StackPage } from "@/components/ui/StackPage";
 import { ShareButton } from "@/components/word/ShareButton";
 import { WordCard } from "@/components/word/WordCard";
@@ -13,11 +12,7 @@ export function WordDetailScreen({ route }: NativeStackScreenProps<RootStackPara
     const entry = useStoreState((state) => state.assignedWords.find(({ word }) => word.id === wordId));
     return (
         <StackPage title="Word" rightButton={entry && <ShareButton word={entry.word} />}>
-            {entry ? (
-                <WordCard {...entry} />
-            ) : (
-                <IllustratedMessage title="You haven’t met this word yet" message="Each word arrives on its own day." />
-            )}
+            {entry && <WordCard {...entry} />}
         </StackPage>
     );
 }

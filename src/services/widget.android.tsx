@@ -7,7 +7,7 @@ import {
 } from "react-native-android-widget";
 
 import type { WidgetContent } from "@/models/schedule";
-import type { Services, Widget } from "@/models/services";
+import type { RefreshServices, Widget } from "@/models/services";
 import { refreshInBackground } from "@/tasks/refresh-in-background";
 import { AndroidWidget } from "@/widget/android/AndroidWidget";
 import { WIDGET_NAME } from "@/widget/widget-config";
@@ -38,7 +38,7 @@ export const widget: Widget = {
  * Registers the headless task for widget events and for the midnight alarm. The alarm's event has no widget id, and
  * any event can be the first of a new day, so each one refreshes every placed widget and the wallpaper.
  */
-export function registerWidgetTask(services: Services): void {
+export function registerWidgetTask(services: RefreshServices): void {
     registerWidgetTaskHandler(async ({ widgetAction }) => {
         if (widgetAction !== "WIDGET_DELETED") {
             await refreshInBackground(services);

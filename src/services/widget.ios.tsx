@@ -1,6 +1,6 @@
 import { createWidget } from "expo-widgets";
 
-import type { Services, Widget } from "@/models/services";
+import type { RefreshServices, Widget } from "@/models/services";
 import { DayleafDevice } from "@/modules/dayleaf-device";
 import { clock } from "@/services/clock";
 import { IosWidget } from "@/widget/ios/IosWidget";
@@ -27,4 +27,4 @@ export const widget: Widget = {
 };
 
 /** Does nothing: the iOS widget has no background task. */
-export function registerWidgetTask(_services: Services): void {}
+export function registerWidgetTask(_services: RefreshServices): void {}

@@ -33,7 +33,9 @@ export function describeRejection(rejection: BackupRejection): string {
 export function describeRestore(summary: RestoreSummary): string[] {
     const { addedWordCount, addedBookmarkCount, movedWordCount, skippedWordCount } = summary;
     const sentences = [
-        `Added ${formatCount(addedWordCount, "word")} and ${formatCount(addedBookmarkCount, "bookmark")}.`,
+        addedWordCount + addedBookmarkCount === 0
+            ? "There was nothing new to add."
+            : `Added ${formatCount(addedWordCount, "word")} and ${formatCount(addedBookmarkCount, "bookmark")}.`,
     ];
     if (movedWordCount > 0) {
         sentences.push(
