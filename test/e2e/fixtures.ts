@@ -1,7 +1,17 @@
 import { test as baseTest, expect } from "@playwright/test";
 
+import { SAMPLE_DATE } from "../../scripts/preview/sample-backup";
+
 /** Playwright's `test`, which also fails on a console warning or error, and on a request to another host. */
-export const test = baseTest.extend<{ consoleGuard: void; externalUrls: string[] }>({
+export const test = baseTest.extend<{ fixedDate: void; consoleGuard: void; externalUrls: string[] }>({
+    // With the real clock, a midnight during a test would change the word.
+    fixedDate: [
+        async ({ page }, runTest) => {
+            await page.clock.setSystemTime(`${SAMPLE_DATE}T09:41:00`);
+            await runTest();
+        },
+        { auto: true },
+    ],
     consoleGuard: [
         async ({ page }, runTest) => {
             const messages: string[] = [];

@@ -92,12 +92,18 @@ describe("in Settings", () => {
         initialTables = dumpTables(services.database);
     });
 
-    it("“Save a backup” gives the share sheet one dated JSON file, even on a double tap", async () => {
-        await doubleTapButton("Save a backup");
+    it("“Save a backup” gives the share sheet a dated JSON file", async () => {
+        await pressButton("Save a backup");
 
         expect(services.fileSharing.shareJsonFile.mock.calls).toEqual([
             [`dayleaf-backup-${TODAY}.json`, serializeBackup(services.database)],
         ]);
+    });
+
+    it("a double tap on “Save a backup” opens one share sheet", async () => {
+        await doubleTapButton("Save a backup");
+
+        expect(services.fileSharing.shareJsonFile).toHaveBeenCalledTimes(1);
     });
 
     it("a failed save shows a message", async () => {
@@ -109,12 +115,18 @@ describe("in Settings", () => {
         expect(screen.getByRole("alert")).toHaveTextContent(/Couldn’t save a backup/);
     });
 
-    it("a restore says what it added, and a second one what it skipped", async () => {
+    it("a restore says what it added", async () => {
         await restoreText(FIXTURE_TEXT);
+
         expect(screen.getByText("Added 3 words and 2 bookmarks.")).toBeVisible();
+    });
+
+    it("a second restore says what it skipped", async () => {
+        await restoreText(FIXTURE_TEXT);
         await pressButton("OK");
 
         await restoreText(FIXTURE_TEXT);
+
         expect(screen.getByText(/^Skipped 3 words /)).toBeVisible();
     });
 

@@ -113,14 +113,22 @@ describe("the summary", () => {
         expect(screen.queryByText(/\d/)).not.toBeOnTheScreen();
     });
 
-    it("opens Word Detail from a row, and is still there afterwards", async () => {
+    it("opens Word Detail from a row", async () => {
         const { word } = await startPractice(1);
         await completeCards();
 
         await pressWordRow(word);
+
         expect(getHeading(word.headword)).toBeVisible();
+    });
+
+    it("is still displayed after Word Detail closes", async () => {
+        const { word } = await startPractice(1);
+        await completeCards();
+        await pressWordRow(word);
 
         await pressButton("Back");
+
         expect(getHeading("Done")).toBeVisible();
     });
 

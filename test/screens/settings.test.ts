@@ -47,12 +47,19 @@ describe("the level", () => {
 });
 
 describe("“About the widget”", () => {
-    it("has a picture and numbered steps for this platform", async () => {
+    it("has an image of the widget", async () => {
         await openSettings();
 
         await pressButton("About the widget");
 
         expect(screen.getByRole("img", { name: /widget/ })).toBeVisible();
+    });
+
+    it("has numbered steps for this platform", async () => {
+        await openSettings();
+
+        await pressButton("About the widget");
+
         expect(screen.getAllByText(/^[123]$/)).toHaveLength(Platform.select({ ios: 6, android: 3 }));
         expect(screen.getByText(Platform.select({ ios: /Tap Edit/, android: /Tap Widgets/ }))).toBeVisible();
     });

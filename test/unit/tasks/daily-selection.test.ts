@@ -166,9 +166,12 @@ describe("a changed catalog", () => {
         const previousWordIdsByDate = getWordIdsByDate(services);
 
         (WORDS as Word[]).reverse();
-        await refreshAfterDays(services, 0);
-        await refreshAfterDays(services, 1);
-        (WORDS as Word[]).reverse();
+        try {
+            await refreshAfterDays(services, 0);
+            await refreshAfterDays(services, 1);
+        } finally {
+            (WORDS as Word[]).reverse();
+        }
 
         expect(getWordIdsByDate(services)).toMatchObject(previousWordIdsByDate);
         expect(new Set(listStoredWords(services)).size).toBe(51);
