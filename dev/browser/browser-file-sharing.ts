@@ -4,7 +4,7 @@ function downloadFile(fileName: string, url: string): void {
     Object.assign(document.createElement("a"), { href: url, download: fileName }).click();
 }
 
-/** Stands in for the share sheet with a download, and for the document picker with a file input. */
+/** Fakes the share sheet with a download, and the document picker with a file input. */
 export const browserFileSharing: FileSharing = {
     shareImage: async (fileName, capturedUri) => downloadFile(fileName, capturedUri),
     shareJsonFile: async (fileName, json) =>
