@@ -11,7 +11,7 @@ import { DialogProvider } from "@/context/dialog-context";
 import { ServicesContext } from "@/context/services-context";
 import { StoreProvider, useStoreState } from "@/context/store-context";
 import { ToastProvider } from "@/context/toast-context";
-import { DEFAULT_THEME, getTheme } from "@/data/themes";
+import { DEFAULT_THEME, getThemeById } from "@/data/themes";
 import { useDailyRefresh } from "@/hooks/use-daily-refresh";
 import type { Services } from "@/models/services";
 import { RootNavigator } from "@/navigation/RootNavigator";
@@ -29,7 +29,7 @@ function DatabaseErrorScreen(props: FallbackProps) {
 }
 
 function AppContent() {
-    const theme = useStoreState((state) => getTheme(state.settings.themeId));
+    const theme = useStoreState((state) => getThemeById(state.settings.themeId));
     useDailyRefresh();
 
     return (

@@ -8,7 +8,7 @@ import {
 } from "react-native-android-widget";
 
 import { FONT_FAMILIES, type FontRole } from "@/models/font";
-import { getVerticalMetrics } from "@/utils/text/measure-text";
+import { getVerticalMetrics } from "@/utils/text/advance-widths";
 
 function getFontRole(fontFamily: string | undefined): FontRole {
     const role = (Object.keys(FONT_FAMILIES) as FontRole[]).find((key) => FONT_FAMILIES[key] === fontFamily);

@@ -5,7 +5,7 @@ export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 export const DESKTOP_VIEWPORT = { width: 1440, height: 900 };
 
 /** Longer than the interval in which the app ignores a second tap. */
-const DOUBLE_TAP_TIMEOUT_MS = 400;
+const DOUBLE_TAP_DELAY_MS = 400;
 const LONG_PRESS_DURATION_MS = 900;
 
 /** Returns the button whose whole accessible name is, or matches, `name`. */
@@ -27,7 +27,7 @@ export async function openTab(page: Page, name: string): Promise<void> {
 export async function pressThrottledButton(page: Page, name: string): Promise<void> {
     await getButton(page, name).click();
     // A timer in the page fires after the app's shorter timer, however busy the machine is.
-    await page.evaluate((timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)), DOUBLE_TAP_TIMEOUT_MS);
+    await page.evaluate((timeoutMs) => new Promise((resolve) => setTimeout(resolve, timeoutMs)), DOUBLE_TAP_DELAY_MS);
 }
 
 /** Long-presses the headword. */

@@ -4,7 +4,7 @@ import { getButton, openTab, pickBackupFile } from "./preview-page";
 import { createSampleBackup, SAMPLE_DATE, type SampleHistory } from "./sample-backup";
 
 /** Longer than any fade or flip. */
-const ANIMATION_TIMEOUT_MS = 400;
+const ANIMATION_DELAY_MS = 400;
 
 /** The steps that bring the preview to one state of one screen. */
 export type Scenario = {
@@ -32,5 +32,5 @@ export async function openScenario(page: Page, scenario: Scenario, themeId: stri
     await scenario.prepare?.(page);
     const expectedElement = page.getByText(scenario.expectedText).filter({ visible: true }).first();
     await expectedElement.evaluate((element) => element.scrollIntoView({ block: "nearest" }));
-    await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+    await page.waitForTimeout(ANIMATION_DELAY_MS);
 }

@@ -7,6 +7,6 @@ export const THEMES = themeDefinitions as [Theme, ...Theme[]];
 export const DEFAULT_THEME = THEMES[0];
 
 /** Returns the theme for `themeId`, or the default theme if the id is unknown. */
-export function getTheme(themeId: string): Theme {
+export function getThemeById(themeId: string): Theme {
     return THEMES.find((theme) => theme.id === themeId) ?? DEFAULT_THEME;
 }

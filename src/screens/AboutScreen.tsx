@@ -1,7 +1,7 @@
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { StackPage } from "@/components/ui/StackPage";
 import { WORDS } from "@/data/catalog";
 
@@ -36,9 +36,9 @@ const TOPICS = [
 export function AboutScreen() {
     return (
         <StackPage title="About">
-            <IllustratedMessage title="Dayleaf" message={`Version ${version}`} emblem="bookmark" />
+            <IllustratedMessage title="Dayleaf" message={`Version ${version}`} iconName="bookmark" />
             {TOPICS.map(({ title, paragraphs }) => (
-                <Section key={title} title={title}>
+                <LabeledSection key={title} title={title}>
                     <Card className="gap-3 p-4">
                         {paragraphs.map((paragraph) => (
                             <AppText key={paragraph} variant="body">
@@ -46,7 +46,7 @@ export function AboutScreen() {
                             </AppText>
                         ))}
                     </Card>
-                </Section>
+                </LabeledSection>
             ))}
         </StackPage>
     );

@@ -13,7 +13,7 @@ export function ErrorScreen({ resetErrorBoundary }: FallbackProps) {
                 <IllustratedMessage
                     title="Something went wrong"
                     message="Dayleaf couldn’t open your words just now. Nothing has been erased."
-                    emblem="alert-circle-outline"
+                    iconName="alert-circle-outline"
                 />
                 <Button label="Try again" onPress={resetErrorBoundary} />
             </ScrollContent>

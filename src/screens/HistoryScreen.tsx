@@ -18,7 +18,7 @@ export function HistoryScreen() {
                     <IllustratedMessage
                         title="Your words will gather here."
                         message="One joins them each day."
-                        emblem="time-outline"
+                        iconName="time-outline"
                     />
                 </ScrollContent>
             )}

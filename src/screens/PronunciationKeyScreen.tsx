@@ -1,7 +1,7 @@
 import { SoundTable } from "@/components/settings/SoundTable";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { StackPage } from "@/components/ui/StackPage";
 import { PronunciationButton } from "@/components/word/PronunciationButton";
 import { CONSONANT_SOUNDS, VOWEL_SOUNDS } from "@/data/respelling-key";
@@ -19,12 +19,12 @@ export function PronunciationKeyScreen() {
                     Say it the way it looks. Hyphens divide the syllables, and the one in CAPITALS is stressed.
                 </AppText>
             </Card>
-            <Section title="Vowels">
+            <LabeledSection title="Vowels">
                 <SoundTable sounds={VOWEL_SOUNDS} />
-            </Section>
-            <Section title="Consonants">
+            </LabeledSection>
+            <LabeledSection title="Consonants">
                 <SoundTable sounds={CONSONANT_SOUNDS} />
-            </Section>
+            </LabeledSection>
         </StackPage>
     );
 }

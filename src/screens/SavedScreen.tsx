@@ -22,7 +22,7 @@ export function SavedScreen() {
                     <IllustratedMessage
                         title="Nothing saved yet"
                         message="Tap the bookmark on any word to turn it gold and keep it here."
-                        emblem="bookmark"
+                        iconName="bookmark"
                     />
                 </ScrollContent>
             )}

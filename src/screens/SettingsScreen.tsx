@@ -9,7 +9,7 @@ import { Header } from "@/components/ui/Header";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 
 /** The level, the theme, the lock screen, backups and the help pages. */
 export function SettingsScreen() {
@@ -21,7 +21,7 @@ export function SettingsScreen() {
                 <LevelSection />
                 <ThemeSection />
                 <LockScreenSection />
-                <Section title="Widget">
+                <LabeledSection title="Widget">
                     <RowGroup>
                         <ActionRow
                             label="About the widget"
@@ -29,9 +29,9 @@ export function SettingsScreen() {
                             onPress={() => navigate("WidgetGuide")}
                         />
                     </RowGroup>
-                </Section>
+                </LabeledSection>
                 <BackupSection />
-                <Section title="More">
+                <LabeledSection title="More">
                     <RowGroup>
                         <ActionRow
                             label="Pronunciation key"
@@ -44,7 +44,7 @@ export function SettingsScreen() {
                             onPress={() => navigate("About")}
                         />
                     </RowGroup>
-                </Section>
+                </LabeledSection>
             </ScrollContent>
         </Screen>
     );

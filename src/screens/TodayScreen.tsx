@@ -31,7 +31,7 @@ export function TodayScreen() {
                         <IllustratedMessage
                             title="Today’s word couldn’t be loaded"
                             message="Your other words are safe. If your phone is full, free a little space."
-                            emblem="alert-circle-outline"
+                            iconName="alert-circle-outline"
                         />
                         <Button label="Try again" onPress={runRefresh} />
                     </>

@@ -4,7 +4,7 @@ import { PinWidgetButton } from "@/components/settings/PinWidgetButton";
 import { StepList } from "@/components/settings/StepList";
 import { WidgetIllustration } from "@/components/settings/WidgetIllustration";
 import { AppText } from "@/components/ui/AppText";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { StackPage } from "@/components/ui/StackPage";
 
 const ANDROID_STEPS = [
@@ -29,12 +29,12 @@ function AndroidGuide() {
     return (
         <>
             <PinWidgetButton />
-            <Section
+            <LabeledSection
                 title="Or add it yourself"
                 footnote="If the new word arrives late, let Dayleaf run in the background in your phone’s battery settings."
             >
                 <StepList steps={ANDROID_STEPS} />
-            </Section>
+            </LabeledSection>
         </>
     );
 }
@@ -42,12 +42,15 @@ function AndroidGuide() {
 function IosGuide() {
     return (
         <>
-            <Section title="Home Screen">
+            <LabeledSection title="Home Screen">
                 <StepList steps={IOS_HOME_SCREEN_STEPS} />
-            </Section>
-            <Section title="Lock Screen" footnote="Open Dayleaf once a month to keep the widgets supplied with words.">
+            </LabeledSection>
+            <LabeledSection
+                title="Lock Screen"
+                footnote="Open Dayleaf once a month to keep the widgets supplied with words."
+            >
                 <StepList steps={IOS_LOCK_SCREEN_STEPS} />
-            </Section>
+            </LabeledSection>
         </>
     );
 }

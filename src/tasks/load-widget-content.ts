@@ -1,4 +1,4 @@
-import { getTheme } from "@/data/themes";
+import { getThemeById } from "@/data/themes";
 import type { WidgetContent } from "@/models/schedule";
 import type { RefreshServices } from "@/models/services";
 import { listAssignments } from "@/storage/assignment-storage";
@@ -12,7 +12,7 @@ export function loadWidgetContent({ getDatabase, clock }: RefreshServices): Widg
     const today = clock.getLocalDate();
     return {
         today,
-        theme: getTheme(settings.themeId),
+        theme: getThemeById(settings.themeId),
         schedule: listScheduledWords(listAssignments(database), settings, today),
     };
 }

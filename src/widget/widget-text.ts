@@ -15,7 +15,7 @@ export type WidgetText = {
 };
 
 /** Creates the text of a widget without a word: the app's name as the headword and `message` as the definition. */
-function createInvitation(message: string): WidgetText {
+function createFallbackText(message: string): WidgetText {
     return {
         wordId: "",
         dateLabel: "",
@@ -29,15 +29,15 @@ function createInvitation(message: string): WidgetText {
     };
 }
 
-/** Returns the text of the word that `schedule` has for `date`, or an invitation to open the app if it has none. */
+/** Returns the text of the word that `schedule` has for `date`, or fallback text if it has none. */
 export function getWidgetText(schedule: readonly ScheduledWord[], date: string): WidgetText {
     if (schedule.length === 0) {
-        return createInvitation("Open Dayleaf to meet your first word.");
+        return createFallbackText("Open Dayleaf to meet your first word.");
     }
 
     const scheduledWord = schedule.find((entry) => entry.date === date);
     if (!scheduledWord) {
-        return createInvitation("Open Dayleaf to see today’s word.");
+        return createFallbackText("Open Dayleaf to see today’s word.");
     }
 
     const { word, isCatalogExhausted } = scheduledWord;

@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from "@testing-library/react-native";
 
-import { getTheme } from "@/data/themes";
+import { getThemeById } from "@/data/themes";
 import { refreshInBackground } from "@/tasks/refresh-in-background";
 
 import {
@@ -78,7 +78,7 @@ it("5. Save and unsave: the bookmark turns gold and lists the word, and a second
     const removeLabel = `Remove ${word.headword} from saved`;
 
     await pressButton(`Save ${word.headword}`);
-    expect(listColors(getButton(removeLabel), "backgroundColor")).toContain(getTheme("ivory").bookmarkColor);
+    expect(listColors(getButton(removeLabel), "backgroundColor")).toContain(getThemeById("ivory").bookmarkColor);
     await openTab("Saved");
     expect(listRowHeadwords()).toEqual([word.headword]);
 
@@ -158,7 +158,7 @@ it("10. Lock screen only: the toggle gives the lock screen one image, of today's
 
 it("11. Theme: a dark theme switches the app and the widget", async () => {
     const { services, word } = await launchSeededApp();
-    const theme = getTheme("midnight");
+    const theme = getThemeById("midnight");
     await openTab("Settings");
 
     await selectRadio(theme.name);

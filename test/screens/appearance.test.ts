@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { Platform, StatusBar, StyleSheet } from "react-native";
 import Animated from "react-native-reanimated";
 
-import { DEFAULT_THEME, getTheme, THEMES } from "@/data/themes";
+import { DEFAULT_THEME, getThemeById, THEMES } from "@/data/themes";
 import { FONT_FAMILIES } from "@/models/font";
 import { updateSettings } from "@/storage/settings-storage";
 
@@ -24,7 +24,7 @@ import { createSeededServices } from "../support/stored-data";
 
 jest.mock("expo-system-ui", () => ({ setBackgroundColorAsync: jest.fn(async () => {}) }));
 
-const DARK_THEME = getTheme("plum");
+const DARK_THEME = getThemeById("plum");
 
 describe("the theme swatches", () => {
     beforeEach(async () => {

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { Platform } from "react-native";
 
 import { WORDS } from "@/data/catalog";
-import { getTheme } from "@/data/themes";
+import { getThemeById } from "@/data/themes";
 
 import {
     advanceTime,
@@ -129,7 +129,7 @@ describe("the image", () => {
         await runCapture();
 
         await selectRadio("Plum");
-        expect(listColors(queryCaptureView(), "color")).toContain(getTheme("plum").text);
+        expect(listColors(queryCaptureView(), "color")).toContain(getThemeById("plum").text);
         await runCapture();
 
         expect(services.lockScreen.wallpaperUris).toEqual(["file:///capture-1.png", "file:///capture-2.png"]);

@@ -1,6 +1,6 @@
 import { screen, userEvent, within } from "@testing-library/react-native";
 
-import { getTheme } from "@/data/themes";
+import { getThemeById } from "@/data/themes";
 
 import {
     INCLUDE_HIDDEN,
@@ -40,7 +40,7 @@ it("draws Word Detail's word, pronunciation, definition and example, and the Day
 
 it("draws the card in the current theme", async () => {
     const { word } = await launchSeededApp();
-    const theme = getTheme("claret");
+    const theme = getThemeById("claret");
     await openTab("Settings");
     await selectRadio(theme.name);
     await openTab("Today");

@@ -2,7 +2,7 @@ import { androidWidgetModule, type WidgetTree } from "./fake-android-widget-modu
 
 import { AppRegistry, PixelRatio } from "react-native";
 
-import { getTheme } from "@/data/themes";
+import { getThemeById } from "@/data/themes";
 import { registerWidgetTask } from "@/services/widget";
 import { updateSettings } from "@/storage/settings-storage";
 import { refreshDailyWord } from "@/tasks/refresh-daily-word";
@@ -135,7 +135,7 @@ describe("a widget event", () => {
         expect(listTreeTexts(getDrawnTree(2))[0]).toBe(listHistory(services)[0]!.word.headword);
     });
 
-    it("draws the invitation on WIDGET_ADDED before a level is selected", async () => {
+    it("draws the fallback text on WIDGET_ADDED before a level is selected", async () => {
         updateSettings(services.database, { level: null });
 
         await runHeadlessTask({ ...MEDIUM_WIDGET, widgetAction: "WIDGET_ADDED" });
@@ -192,7 +192,7 @@ describe("the Android widget service", () => {
 
         await refreshDailyWord(services);
 
-        expect(getDrawnTree().props.backgroundColor).toBe(getTheme("plum").card);
+        expect(getDrawnTree().props.backgroundColor).toBe(getThemeById("plum").card);
     });
 
     it("makes the root view a labeled link to Today", async () => {

@@ -37,11 +37,11 @@ describe.each(Object.entries(EXPECTED_TEXTS))("the %s layout", (widgetFamily, ex
         expect(listTexts(renderWidget(WORD_PROPS, { widgetFamily }))).toEqual(expectedTexts);
     });
 
-    it("renders empty props like the first run invitation", () => {
-        const invitation = renderWidget(listTimelineProps({ ...CONTENT, schedule: [] })[0]!, { widgetFamily });
+    it("renders empty props like the first run fallback text", () => {
+        const fallbackTree = renderWidget(listTimelineProps({ ...CONTENT, schedule: [] })[0]!, { widgetFamily });
 
-        expect(listTexts(renderWidget({}, { widgetFamily }))).toEqual(listTexts(invitation));
-        expect(listTexts(invitation).at(-1)).toMatch(/^Open Dayleaf/);
+        expect(listTexts(renderWidget({}, { widgetFamily }))).toEqual(listTexts(fallbackTree));
+        expect(listTexts(fallbackTree).at(-1)).toMatch(/^Open Dayleaf/);
     });
 
     it("makes the root view a labeled link to Today", () => {

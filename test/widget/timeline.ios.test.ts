@@ -2,7 +2,7 @@ import { fakeDeviceModule } from "../phone/fake-device-module";
 import { appGroup } from "./fake-ios-widget-module";
 
 import { findWord, WORDS } from "@/data/catalog";
-import { getTheme } from "@/data/themes";
+import { getThemeById } from "@/data/themes";
 import { insertAssignment } from "@/storage/assignment-storage";
 import { updateSettings } from "@/storage/settings-storage";
 import { loadWidgetContent } from "@/tasks/load-widget-content";
@@ -78,7 +78,7 @@ describe("a launch after five days with the app closed", () => {
 });
 
 describe("the published timeline", () => {
-    it("has the scheduled words and then an invitation", async () => {
+    it("has the scheduled words and then fallback text", async () => {
         await refreshDailyWord(services);
 
         const scheduledWordIds = loadWidgetContent(services).schedule.map(({ word }) => word.id);
@@ -113,11 +113,11 @@ describe("the published timeline", () => {
         await refreshDailyWord(services);
 
         expect(new Set(appGroup.timeline.map(({ props }) => props.colors.card))).toEqual(
-            new Set([getTheme("plum").card]),
+            new Set([getThemeById("plum").card]),
         );
     });
 
-    it("has only the first run invitation before a level is selected", async () => {
+    it("has only the first run fallback text before a level is selected", async () => {
         updateSettings(services.database, { level: null });
 
         await refreshDailyWord(services);
@@ -127,7 +127,7 @@ describe("the published timeline", () => {
         ]);
     });
 
-    it("displays an invitation when today's word has left the catalog", async () => {
+    it("displays fallback text when today's word has left the catalog", async () => {
         insertAssignment(services.database, { date: "2027-01-09", wordId: "removed", level: "expert", assignedAt: 0 });
 
         await refreshDailyWord(services);

@@ -4,7 +4,7 @@ import Animated from "react-native-reanimated";
 import { AppText } from "@/components/ui/AppText";
 import { useTransitionStyle } from "@/hooks/use-transition-style";
 
-const THUMB_TRAVEL = 20;
+const THUMB_OFFSET = 20;
 
 type ToggleRowProps = {
     label: string;
@@ -32,7 +32,7 @@ export function ToggleRow({ label, description, isChecked, onChange }: ToggleRow
                 </AppText>
             </View>
             <View className={`w-[52px] items-start rounded-full p-1 ${isChecked ? "bg-accent" : "bg-border"}`}>
-                <Animated.View style={[transitionStyle, { transform: [{ translateX: isChecked ? THUMB_TRAVEL : 0 }] }]}>
+                <Animated.View style={[transitionStyle, { transform: [{ translateX: isChecked ? THUMB_OFFSET : 0 }] }]}>
                     <View className={`h-6 w-6 rounded-full ${isChecked ? "bg-on-accent" : "bg-secondary"}`} />
                 </Animated.View>
             </View>

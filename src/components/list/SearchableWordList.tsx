@@ -50,7 +50,7 @@ export function SearchableWordList({ entries, hasMonthHeadings = false }: Search
                     <IllustratedMessage
                         title={`No words match “${deferredQuery.trim()}”`}
                         message="Check the spelling, or try fewer letters."
-                        emblem="search"
+                        iconName="search"
                         hasIllustration={!isShortWindow}
                     />
                     <Button label="Show all words" variant="outlined" onPress={() => changeQuery("")} />

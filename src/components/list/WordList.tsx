@@ -1,7 +1,7 @@
 import type { Ref } from "react";
 import { FlatList, Keyboard, type ListRenderItemInfo } from "react-native";
 
-import { WordRow } from "@/components/list/WordRow";
+import { WordListRow } from "@/components/list/WordListRow";
 import { AppText } from "@/components/ui/AppText";
 import { CONTENT_COLUMN_CLASSES } from "@/components/ui/ContentColumn";
 import { useThrottle } from "@/hooks/use-throttle";
@@ -43,7 +43,7 @@ export function WordList({ entries, hasMonthHeadings, isFiltered, ref }: WordLis
                         {formatDate(entry.date, "MMMM y")}
                     </AppText>
                 )}
-                <WordRow
+                <WordListRow
                     word={entry.word}
                     date={entry.date}
                     dateCaption={hasMonthHeadings ? "weekday" : "month"}

@@ -6,7 +6,7 @@ import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { Footer } from "@/components/ui/Footer";
 import { Header } from "@/components/ui/Header";
 import { ScrollContent } from "@/components/ui/ScrollContent";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { MAX_PRACTICE_CARD_COUNT, type PracticeOptions } from "@/models/practice-session";
 import { formatCount } from "@/utils/text/format-count";
@@ -57,18 +57,18 @@ export function PracticeStart(props: PracticeStartProps) {
             <ScrollContent>
                 <IllustratedMessage
                     {...describeState(props)}
-                    emblem={options.wordSource === "bookmarked" ? "bookmark" : undefined}
+                    iconName={options.wordSource === "bookmarked" ? "bookmark" : undefined}
                     hasIllustration={!isShortWindow}
                 />
                 {pausedCard ? (
                     <View className="gap-6">
                         <Button label="Resume" onPress={onResume} />
-                        <Section
+                        <LabeledSection
                             title="Or begin again"
                             footnote={hasCandidates ? undefined : `Nothing saved yet. ${NO_BOOKMARKS_MESSAGE}`}
                         >
                             {optionChips}
-                        </Section>
+                        </LabeledSection>
                     </View>
                 ) : (
                     optionChips

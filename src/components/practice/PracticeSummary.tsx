@@ -1,6 +1,6 @@
 import { Button } from "@/components/controls/Button";
 import { IconButton } from "@/components/controls/IconButton";
-import { WordRow } from "@/components/list/WordRow";
+import { WordListRow } from "@/components/list/WordListRow";
 import { AppText } from "@/components/ui/AppText";
 import { Footer } from "@/components/ui/Footer";
 import { Header } from "@/components/ui/Header";
@@ -29,7 +29,7 @@ export function PracticeSummary({ words, onRestart, onClose }: PracticeSummaryPr
                     {words.length === 1 ? "The word you just revisited." : "The words you just revisited."}
                 </AppText>
                 {words.map((word, index) => (
-                    <WordRow key={word.id} word={word} isFirst={index === 0} isLast={index === words.length - 1} />
+                    <WordListRow key={word.id} word={word} isFirst={index === 0} isLast={index === words.length - 1} />
                 ))}
             </ScrollContent>
             <Footer>

@@ -1,13 +1,13 @@
 import { ActionRow } from "@/components/controls/ActionRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { useBackup } from "@/hooks/use-backup";
 
 /** The rows that save and restore a backup file. */
 export function BackupSection() {
     const { shareBackup, pickAndRestoreBackup } = useBackup();
     return (
-        <Section
+        <LabeledSection
             title="Your words"
             footnote="Dayleaf has no account to keep your words in. A backup carries them to a new phone, and restoring deletes nothing."
         >
@@ -15,6 +15,6 @@ export function BackupSection() {
                 <ActionRow label="Save a backup" iconName="share-outline" onPress={shareBackup} />
                 <ActionRow label="Restore a backup" iconName="download-outline" onPress={pickAndRestoreBackup} />
             </RowGroup>
-        </Section>
+        </LabeledSection>
     );
 }

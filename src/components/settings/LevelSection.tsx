@@ -1,5 +1,5 @@
 import { ChipGroup } from "@/components/controls/ChipGroup";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { useStoreState } from "@/context/store-context";
 import { useChangeSettings } from "@/hooks/use-change-settings";
 import { LEVEL_NAMES, LEVELS, type Level } from "@/models/level";
@@ -29,13 +29,13 @@ export function LevelSection() {
 
     const [nextWord] = listUnassignedWords(assignments, level, shuffleSeed);
     return (
-        <Section title="Level" footnote={describeNextLevel(level, nextWord?.level)}>
+        <LabeledSection title="Level" footnote={describeNextLevel(level, nextWord?.level)}>
             <ChipGroup
                 label="Level"
                 options={LEVEL_OPTIONS}
                 selectedValue={level}
                 onSelect={(selectedLevel) => changeSettings({ level: selectedLevel })}
             />
-        </Section>
+        </LabeledSection>
     );
 }

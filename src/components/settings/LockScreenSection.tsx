@@ -4,7 +4,7 @@ import { ActionRow } from "@/components/controls/ActionRow";
 import { ToggleRow } from "@/components/controls/ToggleRow";
 import { NoticeRow, type Notice } from "@/components/settings/NoticeRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { useServices } from "@/context/services-context";
 import type { StoreState } from "@/context/store";
 import { useStoreState } from "@/context/store-context";
@@ -78,7 +78,7 @@ function WallpaperRows() {
 export function LockScreenSection() {
     const { lockScreen } = useServices();
     return (
-        <Section title="Lock screen">
+        <LabeledSection title="Lock screen">
             {lockScreen.isWallpaperSupported() ? (
                 <WallpaperRows />
             ) : (
@@ -86,6 +86,6 @@ export function LockScreenSection() {
                     <NoticeRow iconName="information-circle-outline" message={UNSUPPORTED_MESSAGE} />
                 </RowGroup>
             )}
-        </Section>
+        </LabeledSection>
     );
 }

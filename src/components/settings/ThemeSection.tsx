@@ -4,7 +4,7 @@ import { ThemePreview } from "@/components/settings/ThemePreview";
 import { ThemeSwatch } from "@/components/settings/ThemeSwatch";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Section } from "@/components/ui/Section";
+import { LabeledSection } from "@/components/ui/LabeledSection";
 import { useTheme } from "@/context/theme-context";
 import { THEMES } from "@/data/themes";
 import { useChangeSettings } from "@/hooks/use-change-settings";
@@ -24,7 +24,7 @@ export function ThemeSection() {
     }
 
     return (
-        <Section title="Theme">
+        <LabeledSection title="Theme">
             <Card className="gap-3 px-2.5 py-3.5">
                 <ThemePreview />
                 <View role="radiogroup" aria-label="Theme" className="gap-3">
@@ -47,6 +47,6 @@ export function ThemeSection() {
                     ))}
                 </View>
             </Card>
-        </Section>
+        </LabeledSection>
     );
 }

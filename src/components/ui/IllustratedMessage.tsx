@@ -7,15 +7,15 @@ import { StackedCards } from "@/components/ui/StackedCards";
 type IllustratedMessageProps = {
     title: string;
     message: string;
-    emblem?: IconName;
+    iconName?: IconName;
     hasIllustration?: boolean;
 };
 
 /** An illustration, a title and one sentence, centered in the available space. */
-export function IllustratedMessage({ title, message, emblem, hasIllustration = true }: IllustratedMessageProps) {
+export function IllustratedMessage({ title, message, iconName, hasIllustration = true }: IllustratedMessageProps) {
     return (
         <View className="grow items-center justify-center gap-6 py-4">
-            {hasIllustration && <StackedCards emblem={emblem} />}
+            {hasIllustration && <StackedCards iconName={iconName} />}
             <View className="w-full items-center gap-2">
                 <AppText role="heading" variant="title" className="w-full text-center">
                     {title}

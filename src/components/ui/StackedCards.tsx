@@ -8,8 +8,8 @@ import { getShadowStyle } from "@/styles/shadow";
 
 const CARD_CLASSES = "absolute h-[172px] w-[138px] rounded-[20px] border border-border bg-card";
 
-/** The illustration of empty and error states. `emblem` is drawn in the corner of the top card. */
-export function StackedCards({ emblem }: { emblem?: IconName }) {
+/** The illustration of empty and error states. `iconName` is drawn in the corner of the top card. */
+export function StackedCards({ iconName }: { iconName?: IconName }) {
     const theme = useTheme();
     return (
         <View className="h-[196px] w-[172px] items-center justify-center" aria-hidden>
@@ -21,14 +21,14 @@ export function StackedCards({ emblem }: { emblem?: IconName }) {
                 </AppText>
                 <View className="h-1.5 rounded-full bg-border" />
                 <View className="h-1.5 w-2/3 rounded-full bg-border" />
-                {emblem === "bookmark" && (
+                {iconName === "bookmark" && (
                     <View className="absolute right-6 top-0">
                         <Ribbon width={28} isFilled />
                     </View>
                 )}
-                {emblem && emblem !== "bookmark" && (
+                {iconName && iconName !== "bookmark" && (
                     <View className="absolute right-4 top-4">
-                        <Icon name={emblem} size={28} color="secondaryText" />
+                        <Icon name={iconName} size={28} color="secondaryText" />
                     </View>
                 )}
             </View>

@@ -13,7 +13,7 @@ const VARIANT_CLASSES = {
     icon: "min-h-12 w-12 items-center justify-center self-stretch",
 };
 
-const SPRING_STYLE = {
+const SCALE_ANIMATION_STYLE = {
     animationName: css.keyframes({ "30%": { transform: [{ scale: 1.18 }] }, "65%": { transform: [{ scale: 0.96 }] } }),
     animationDuration: 330,
 };
@@ -49,7 +49,9 @@ export function BookmarkButton({ word, variant, runRemoval }: BookmarkButtonProp
             onPress={handlePress}
             className={`active:opacity-60 ${VARIANT_CLASSES[variant]}`}
         >
-            <Animated.View style={[isAnimated && SPRING_STYLE, variant === "ribbon" && { transformOrigin: "top" }]}>
+            <Animated.View
+                style={[isAnimated && SCALE_ANIMATION_STYLE, variant === "ribbon" && { transformOrigin: "top" }]}
+            >
                 {variant === "ribbon" ? (
                     <Ribbon width={30} isFilled={isBookmarked} />
                 ) : (

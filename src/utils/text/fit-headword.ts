@@ -1,10 +1,10 @@
-import { measureTextWidth } from "@/utils/text/measure-text";
+import { sumAdvanceWidths } from "@/utils/text/advance-widths";
 
 /** Leaves room for kerning and pixel rounding, which the measurement omits. */
 const USABLE_WIDTH_RATIO = 0.97;
 
 /** Returns the largest font size, up to `maxFontSize`, at which `headword` fits on one line of `availableWidth`. */
 export function fitHeadwordFontSize(headword: string, availableWidth: number, maxFontSize: number): number {
-    const widthPerFontSizeUnit = measureTextWidth(headword, "display", 1);
+    const widthPerFontSizeUnit = sumAdvanceWidths(headword, "display", 1);
     return Math.min(maxFontSize, Math.floor((availableWidth * USABLE_WIDTH_RATIO) / widthPerFontSizeUnit));
 }

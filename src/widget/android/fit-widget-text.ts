@@ -9,7 +9,7 @@ import type { WidgetText } from "@/widget/widget-text";
  */
 export const SAFE_AREA_RATIO = 0.88;
 
-/** Kerning, which `measureTextWidth` omits, can widen a line by up to this factor. */
+/** Kerning, which `sumAdvanceWidths` omits, can widen a line by up to this factor. */
 const KERNING_TOLERANCE = 1.01;
 
 /** The height, in dp, that is reserved for rounding font metrics to pixels. */

@@ -1,6 +1,6 @@
 import type { FontRole } from "@/models/font";
 import type { ThemeColors } from "@/models/theme";
-import { getVerticalMetrics, measureTextWidth } from "@/utils/text/measure-text";
+import { getVerticalMetrics, sumAdvanceWidths } from "@/utils/text/advance-widths";
 import { wrapText } from "@/widget/android/wrap-text";
 import type { WidgetText } from "@/widget/widget-text";
 
@@ -44,7 +44,7 @@ type TextBlockOptions = {
 
 /** Returns the largest font size at which `headword` is at most `maxWidth` wide. */
 export function getMaxHeadwordSize(headword: string, maxWidth: number): number {
-    return Math.floor(maxWidth / measureTextWidth(headword, TEXT_STYLES.headword.font, 1));
+    return Math.floor(maxWidth / sumAdvanceWidths(headword, TEXT_STYLES.headword.font, 1));
 }
 
 /** Wraps `text` in the style of `field`, and measures it as an Android `TextView` with font padding does. */
@@ -53,7 +53,7 @@ export function createTextBlock(field: TextField, text: string, options: TextBlo
     const fontSize = Math.max(options.fontSize, MIN_FONT_SIZE);
     const lineHeight = fontSize * options.lineHeightRatio;
     const measureLine = (line: string) =>
-        measureTextWidth(line, style.font, fontSize) + line.length * style.letterSpacing;
+        sumAdvanceWidths(line, style.font, fontSize) + line.length * style.letterSpacing;
     const lines = wrapText(text, (line) => measureLine(line) <= options.maxWidth, options.maxLineCount);
     const { top, bottom } = getVerticalMetrics(style.font, fontSize);
 

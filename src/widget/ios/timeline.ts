@@ -21,7 +21,7 @@ function countTimelineDays({ schedule }: WidgetContent): number {
 }
 
 /**
- * Lists the props for each date from today. WidgetKit displays the last entry indefinitely, so it is an invitation on
+ * Lists the props for each date from today. WidgetKit displays the last entry indefinitely, so it is fallback text on
  * the day after the schedule, unless the catalog is exhausted and the last word stays.
  */
 export function listTimelineProps(content: WidgetContent): IosWidgetProps[] {

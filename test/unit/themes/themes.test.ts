@@ -1,4 +1,4 @@
-import { DEFAULT_THEME, getTheme, THEMES } from "@/data/themes";
+import { DEFAULT_THEME, getThemeById, THEMES } from "@/data/themes";
 import { COLOR_TOKENS } from "@/models/theme";
 
 function getChannels(hexColor: string): number[] {
@@ -29,7 +29,7 @@ it("defaults to Ivory", () => {
 });
 
 it("returns the default theme for an unknown id", () => {
-    expect(getTheme("unknown")).toBe(DEFAULT_THEME);
+    expect(getThemeById("unknown")).toBe(DEFAULT_THEME);
 });
 
 describe.each(THEMES)("$name", (theme) => {

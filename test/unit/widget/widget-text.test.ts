@@ -5,11 +5,11 @@ import { createWidgetContent, SAMPLE_WORD } from "../../widget/widget-content";
 const { schedule, today } = createWidgetContent(SAMPLE_WORD);
 
 describe("getWidgetText", () => {
-    it("returns the first run invitation when the schedule is empty", () => {
+    it("returns the first run fallback text when the schedule is empty", () => {
         expect(getWidgetText([], today).definition).toBe("Open Dayleaf to meet your first word.");
     });
 
-    it("returns an invitation, and no other day's word, when the date is not scheduled", () => {
+    it("returns fallback text, and no other day's word, when the date is not scheduled", () => {
         expect(getWidgetText(schedule, "2027-01-08")).toMatchObject({
             wordId: "",
             definition: "Open Dayleaf to see today’s word.",

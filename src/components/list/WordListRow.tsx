@@ -7,7 +7,7 @@ import { BookmarkButton } from "@/components/word/BookmarkButton";
 import type { Word } from "@/models/word";
 import { formatDate } from "@/utils/date";
 
-type WordRowProps = {
+type WordListRowProps = {
     word: Word;
     /** The date in the leading column, which is omitted without it. */
     date?: string;
@@ -20,7 +20,14 @@ type WordRowProps = {
 };
 
 /** A list row that opens Word Detail, with a bookmark that toggles in place. */
-export const WordRow = memo(function WordRow({ word, date, dateCaption, isFirst, isLast, runRemoval }: WordRowProps) {
+export const WordListRow = memo(function WordListRow({
+    word,
+    date,
+    dateCaption,
+    isFirst,
+    isLast,
+    runRemoval,
+}: WordListRowProps) {
     const navigation = useNavigation();
     const cornerClasses = `${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "rounded-b-card" : ""}`;
     const dateLabel = date ? `, ${formatDate(date, "EEEE d MMMM")}` : "";

@@ -3,13 +3,13 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 
-type SectionProps = PropsWithChildren<{
+type LabeledSectionProps = PropsWithChildren<{
     title: string;
     footnote?: string;
 }>;
 
 /** A group of content under a label in capitals. */
-export function Section({ title, footnote, children }: SectionProps) {
+export function LabeledSection({ title, footnote, children }: LabeledSectionProps) {
     return (
         <View className="gap-2.5">
             <AppText role="heading" variant="label" color="secondaryText" className="px-1">

@@ -7,7 +7,7 @@ const { unitsPerEm, characters, fonts } = fontMetrics;
  * Returns the width of `text` on one line, in the unit of `fontSize`. It sums advance widths without kerning, and
  * counts a character that the metrics table lacks as one em.
  */
-export function measureTextWidth(text: string, font: FontRole, fontSize: number): number {
+export function sumAdvanceWidths(text: string, font: FontRole, fontSize: number): number {
     let unitCount = 0;
     for (const character of text) {
         unitCount += fonts[font].advanceWidths[characters.indexOf(character)] ?? unitsPerEm;
