@@ -59,6 +59,12 @@ export const WORD_SCENARIOS: Scenario[] = [
     },
     { name: "today-unavailable", history: REMOVED_WORD_HISTORY, expectedText: "couldn’t be loaded" },
     { name: "history", tabName: "History", expectedText: "January 2027" },
+    {
+        name: "history-scrolled",
+        tabName: "History",
+        prepare: (page) => getButton(page, /29 December/).evaluate((row) => row.scrollIntoView()),
+        expectedText: "December 2026",
+    },
     { name: "history-empty", history: REMOVED_WORD_HISTORY, tabName: "History", expectedText: "will gather here" },
     {
         name: "history-search",

@@ -13,7 +13,7 @@ export function shiftDate(date: string, dayCount: number): string {
     return toDateString(addDays(parseISO(date), dayCount));
 }
 
-/** Formats a `YYYY-MM-DD` date with a date-fns `pattern`. */
+/** Formats a `YYYY-MM-DD` date or a `YYYY-MM` month with a date-fns `pattern`. */
 export function formatDate(date: string, pattern: string): string {
     return format(parseISO(date), pattern);
 }

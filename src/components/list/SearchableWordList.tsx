@@ -21,7 +21,7 @@ type SearchableWordListProps = {
 export function SearchableWordList({ entries, hasMonthHeadings = false }: SearchableWordListProps) {
     const [query, setQuery] = useState("");
     const deferredQuery = useDeferredValue(query);
-    const listRef = useRef<FlatList<DatedWord>>(null);
+    const listRef = useRef<FlatList>(null);
     const isShortWindow = useIsShortWindow();
     const matchingEntries = searchWords(entries, deferredQuery);
     const isFiltered = deferredQuery.trim() !== "";
@@ -34,7 +34,7 @@ export function SearchableWordList({ entries, hasMonthHeadings = false }: Search
 
     return (
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-            <ContentColumn className="pb-3">
+            <ContentColumn className="pb-4">
                 <SearchField query={query} onChangeQuery={changeQuery} />
             </ContentColumn>
             {matchingEntries.length > 0 ? (

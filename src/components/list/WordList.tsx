@@ -1,72 +1,61 @@
 import type { Ref } from "react";
-import { FlatList, Keyboard, type ListRenderItemInfo } from "react-native";
+import { FlatList, Keyboard } from "react-native";
 
 import { WordListRow } from "@/components/list/WordListRow";
 import { AppText } from "@/components/ui/AppText";
 import { CONTENT_COLUMN_CLASSES } from "@/components/ui/ContentColumn";
 import { useThrottle } from "@/hooks/use-throttle";
 import type { DatedWord } from "@/models/word";
-import { formatDate, getYearMonth } from "@/utils/date";
+import { formatDate } from "@/utils/date";
+import { listMonthItems, listRowItems, type ListItem } from "@/utils/word/list-items";
 
 type WordListProps = {
     entries: readonly DatedWord[];
-    /** Requires `entries` to be sorted by date. */
     hasMonthHeadings: boolean;
     /** Each keystroke renders every mounted row of a filtered list, so it mounts fewer off screen. */
     isFiltered: boolean;
-    ref: Ref<FlatList<DatedWord>>;
+    ref: Ref<FlatList<ListItem>>;
 };
 
-/** The virtualized list of History and Saved. */
+/** The virtualized list of History and Saved. A month heading stays at the top while its rows scroll. */
 export function WordList({ entries, hasMonthHeadings, isFiltered, ref }: WordListProps) {
     // In Saved, the next row moves under the finger, so a double tap would remove its bookmark too.
     const runThrottled = useThrottle();
+    const items = hasMonthHeadings ? listMonthItems(entries) : listRowItems(entries);
 
-    function isSameGroup(entry: DatedWord, neighbor: DatedWord | undefined): boolean {
-        if (!neighbor) {
-            return false;
+    function renderItem({ item }: { item: ListItem }) {
+        if ("yearMonth" in item) {
+            return (
+                <AppText role="heading" variant="label" color="secondaryText" className="bg-background px-1 pb-3 pt-1">
+                    {formatDate(item.yearMonth, "MMMM y")}
+                </AppText>
+            );
         }
-        return !hasMonthHeadings || getYearMonth(entry.date) === getYearMonth(neighbor.date);
+        return <WordListRow {...item} dateCaption={hasMonthHeadings ? "weekday" : "month"} runRemoval={runThrottled} />;
     }
 
-    function renderEntry({ item: entry, index }: ListRenderItemInfo<DatedWord>) {
-        const isFirst = !isSameGroup(entry, entries[index - 1]);
-        return (
-            <>
-                {hasMonthHeadings && isFirst && (
-                    <AppText
-                        role="heading"
-                        variant="label"
-                        color="secondaryText"
-                        className={`px-1 pb-3 ${index === 0 ? "pt-1" : "pt-6"}`}
-                    >
-                        {formatDate(entry.date, "MMMM y")}
-                    </AppText>
-                )}
-                <WordListRow
-                    word={entry.word}
-                    date={entry.date}
-                    dateCaption={hasMonthHeadings ? "weekday" : "month"}
-                    runRemoval={runThrottled}
-                    isFirst={isFirst}
-                    isLast={!isSameGroup(entry, entries[index + 1])}
-                />
-            </>
-        );
+    function getItemKey(item: ListItem, index: number): string {
+        // Index keys let each keystroke update the mounted rows instead of replacing them.
+        if (isFiltered) {
+            return String(index);
+        }
+        return "yearMonth" in item ? item.yearMonth : item.word.id;
     }
 
     return (
         <FlatList
             ref={ref}
-            data={entries}
-            // Index keys let each keystroke update the mounted rows instead of replacing them.
-            keyExtractor={({ word }, index) => (isFiltered ? String(index) : word.id)}
-            renderItem={renderEntry}
-            initialNumToRender={9}
+            data={items}
+            keyExtractor={getItemKey}
+            renderItem={renderItem}
+            stickyHeaderIndices={items.flatMap((item, index) => ("yearMonth" in item ? [index] : []))}
+            // On Android, clipping can crash a list that has sticky headers.
+            removeClippedSubviews={false}
+            initialNumToRender={10}
             windowSize={isFiltered ? 2 : 5}
             keyboardShouldPersistTaps="handled"
             onScrollBeginDrag={Keyboard.dismiss}
-            contentContainerClassName={`${CONTENT_COLUMN_CLASSES} pb-4 pt-1`}
+            contentContainerClassName={CONTENT_COLUMN_CLASSES}
         />
     );
 }

@@ -29,7 +29,7 @@ export const WordListRow = memo(function WordListRow({
     runRemoval,
 }: WordListRowProps) {
     const navigation = useNavigation();
-    const cornerClasses = `${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "rounded-b-card" : ""}`;
+    const cornerClasses = `${isFirst ? "rounded-t-card border-t" : ""} ${isLast ? "mb-5 rounded-b-card" : ""}`;
     const dateLabel = date ? `, ${formatDate(date, "EEEE d MMMM")}` : "";
 
     function openWordDetail() {

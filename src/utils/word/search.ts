@@ -6,11 +6,16 @@ function normalizeText(text: string): string {
     return text.trim().normalize("NFD").replace(COMBINING_MARKS, "").toLowerCase();
 }
 
-/** Returns the entries whose headword contains `query` literally, ignoring case, accents and surrounding spaces. */
+/**
+ * Returns the entries whose headword contains `query` literally, ignoring case, accents and surrounding spaces.
+ * Those that start with it come first.
+ */
 export function searchWords(entries: readonly DatedWord[], query: string): readonly DatedWord[] {
     const normalizedQuery = normalizeText(query);
     if (normalizedQuery === "") {
         return entries;
     }
-    return entries.filter(({ word }) => normalizeText(word.headword).includes(normalizedQuery));
+    const matches = entries.filter(({ word }) => normalizeText(word.headword).includes(normalizedQuery));
+    const prefixMatches = matches.filter(({ word }) => normalizeText(word.headword).startsWith(normalizedQuery));
+    return [...new Set([...prefixMatches, ...matches])];
 }

@@ -22,3 +22,9 @@ it.each(["", "   "])("returns every entry for the blank query %j", (query) => {
 it("does not search definitions", () => {
     expect(searchWordIds(findWord("naive").definition)).toEqual([]);
 });
+
+it("lists the headwords that start with the query before those that only contain it", () => {
+    const entries = ["meticulous", "susurrus"].map((wordId) => ({ date: "2027-01-09", word: findWord(wordId) }));
+
+    expect(searchWords(entries, "s").map(({ word }) => word.id)).toEqual(["susurrus", "meticulous"]);
+});
