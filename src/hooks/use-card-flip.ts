@@ -1,5 +1,12 @@
 import { useEffect, useState } from "react";
-import { Easing, useAnimatedStyle, useSharedValue, withSequence, withTiming } from "react-native-reanimated";
+import {
+    Easing,
+    interpolate,
+    useAnimatedStyle,
+    useSharedValue,
+    withSequence,
+    withTiming,
+} from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
 const HALF_FLIP_DURATION_MS = 175;
@@ -13,7 +20,12 @@ export function useCardFlip() {
     const [flipCount, setFlipCount] = useState(0);
     const angle = useSharedValue(0);
     const flipStyle = useAnimatedStyle(() => ({
-        transform: [{ perspective: 1600 }, { rotateY: `${angle.get()}deg` }],
+        transform: [
+            { perspective: 1600 },
+            { rotateY: `${angle.get()}deg` },
+            // Perspective enlarges the near edge, which the scroll view would clip.
+            { scale: interpolate(Math.abs(angle.get()), [0, EDGE_ON_ANGLE], [1, 0.86]) },
+        ],
     }));
 
     function flipCard() {

@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 import { AppText, SINGLE_LINE_TEXT_PROPS } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
 import { getSampleWord } from "@/data/sample-words";
+import { useIsShortWindow } from "@/hooks/use-is-short-window";
 import { LEVEL_NAMES, type Level } from "@/models/level";
 
 const LEVEL_AUDIENCES: Record<Level, string> = {
@@ -20,11 +21,10 @@ type LevelOptionProps = {
 
 /** A radio card for one level, with a sample word by which to judge its difficulty. */
 export function LevelOption({ level, isSelected, onSelect }: LevelOptionProps) {
+    const isShortWindow = useIsShortWindow();
     const sampleWord = getSampleWord(level);
     // The padding compensates for the thicker border, so that selecting a card moves nothing.
-    const borderClasses = isSelected
-        ? "border-2 border-accent px-[15px] py-[13px]"
-        : "border border-border px-4 py-3.5";
+    const borderClasses = isSelected ? "border-2 border-accent px-[15px] py-[11px]" : "border border-border px-4 py-3";
 
     return (
         <Pressable
@@ -42,7 +42,7 @@ export function LevelOption({ level, isSelected, onSelect }: LevelOptionProps) {
                         {LEVEL_AUDIENCES[level]}
                     </AppText>
                 </View>
-                <AppText variant="title" {...SINGLE_LINE_TEXT_PROPS}>
+                <AppText variant={isShortWindow ? "rowTitle" : "title"} {...SINGLE_LINE_TEXT_PROPS}>
                     {sampleWord.headword}
                 </AppText>
                 <AppText variant="summary" color="secondaryText">

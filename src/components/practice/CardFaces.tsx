@@ -27,7 +27,7 @@ export function WordFace({ word, onPress }: FaceProps) {
 /** The part of speech and the definition, with nothing that identifies the word. */
 export function MeaningFace({ word }: { word: Word }) {
     return (
-        <View className="gap-4">
+        <View className="gap-3.5">
             <AppText variant="example" color="accent" className="text-center">
                 {word.partOfSpeech}
             </AppText>
@@ -44,13 +44,14 @@ export function AnswerFace({ word, isMeaningFirst, onPress }: FaceProps & { isMe
     }, [answer]);
 
     return (
-        <View className={isMeaningFirst ? "gap-3" : "gap-0.5"}>
-            {isMeaningFirst ? (
-                <WordFace word={word} onPress={onPress} />
-            ) : (
-                <Headword word={word} maxFontSize={30} textAlign="center" onPress={onPress} />
+        <View className="gap-0.5">
+            <Headword word={word} maxFontSize={30} textAlign="center" onPress={onPress} />
+            {isMeaningFirst && (
+                <View className="items-center py-2">
+                    <PronunciationButton word={word} />
+                </View>
             )}
-            <View className="gap-4">
+            <View className="gap-3.5">
                 <MeaningFace word={word} />
                 <Example word={word} className="text-center" />
             </View>

@@ -21,7 +21,7 @@ export function PracticeCard({ word, frontFace }: { word: Word; frontFace: Pract
             {/* Not an accessibility element, which would hide the buttons inside it. The hint is the flip button. */}
             <Pressable accessible={false} tabIndex={-1} onPress={flipCard} className="grow">
                 <WordCardFrame>
-                    <View className="grow justify-center pb-2 pt-16">
+                    <View className="grow justify-center pt-14">
                         {isFlipped ? (
                             <AnswerFace word={word} isMeaningFirst={isMeaningFirst} onPress={flipCard} />
                         ) : (
@@ -30,7 +30,7 @@ export function PracticeCard({ word, frontFace }: { word: Word; frontFace: Pract
                     </View>
                     {/* The bookmark's label names the word. */}
                     {(isFlipped || !isMeaningFirst) && <BookmarkButton word={word} variant="ribbon" />}
-                    <Pressable role="button" onPress={flipCard} className="py-5 active:opacity-50">
+                    <Pressable role="button" onPress={flipCard} className="py-4 active:opacity-50">
                         <AppText variant="caption" color="secondaryText" className="text-center">
                             {isFlipped ? "Tap to turn back" : frontHint}
                         </AppText>

@@ -1,5 +1,3 @@
-import { View } from "react-native";
-
 import { Button } from "@/components/controls/Button";
 import { PracticeOptionChips } from "@/components/practice/PracticeOptionChips";
 import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
@@ -44,7 +42,7 @@ function describeState({ pausedCard, candidateCount, options }: PracticeStartPro
     };
 }
 
-/** The start of Practice: the options and Start, preceded by Resume if a session is paused. */
+/** The start of Practice: the options and Start, and also Resume if a session is paused. */
 export function PracticeStart(props: PracticeStartProps) {
     const { pausedCard, candidateCount, options, onChangeOptions, onStart, onResume } = props;
     const isShortWindow = useIsShortWindow();
@@ -54,33 +52,33 @@ export function PracticeStart(props: PracticeStartProps) {
     return (
         <>
             <Header title="Practice" />
-            <ScrollContent>
+            <ScrollContent className="gap-5">
                 <IllustratedMessage
                     {...describeState(props)}
                     iconName={options.wordSource === "bookmarked" ? "bookmark" : undefined}
                     hasIllustration={!isShortWindow}
                 />
                 {pausedCard ? (
-                    <View className="gap-6">
-                        <Button label="Resume" onPress={onResume} />
-                        <LabeledSection
-                            title="Or begin again"
-                            footnote={hasCandidates ? undefined : `Nothing saved yet. ${NO_BOOKMARKS_MESSAGE}`}
-                        >
-                            {optionChips}
-                        </LabeledSection>
-                    </View>
+                    <LabeledSection
+                        title="For a new round"
+                        footnote={hasCandidates ? undefined : `Nothing saved yet. ${NO_BOOKMARKS_MESSAGE}`}
+                    >
+                        {optionChips}
+                    </LabeledSection>
                 ) : (
                     optionChips
                 )}
+                {pausedCard && (
+                    <Button label="Start new" variant="outlined" isDisabled={!hasCandidates} onPress={onStart} />
+                )}
             </ScrollContent>
+            {/* Resume takes the position of Next, so that a habitual tap there does not discard the session. */}
             <Footer>
-                <Button
-                    label={pausedCard ? "Start new" : "Start"}
-                    variant={pausedCard ? "outlined" : "filled"}
-                    isDisabled={!hasCandidates}
-                    onPress={onStart}
-                />
+                {pausedCard ? (
+                    <Button label="Resume" onPress={onResume} />
+                ) : (
+                    <Button label="Start" isDisabled={!hasCandidates} onPress={onStart} />
+                )}
             </Footer>
         </>
     );

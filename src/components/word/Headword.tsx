@@ -6,6 +6,8 @@ import type { Word } from "@/models/word";
 import { fitHeadwordFontSize } from "@/utils/text/fit-headword";
 
 const LINE_HEIGHT_RATIO = 1.25;
+/** The padding and borders of a screen and a word card. It gives the width for the frame before the first layout. */
+const ESTIMATED_INSET = 90;
 
 type HeadwordProps = {
     word: Word;
@@ -18,8 +20,9 @@ type HeadwordProps = {
 export function Headword({ word, maxFontSize = 46, textAlign = "left", onPress }: HeadwordProps) {
     const copyWord = useCopyWord(word);
     const { width: windowWidth, fontScale } = useWindowDimensions();
-    const [availableWidth, setAvailableWidth] = useState(0);
-    const fontSize = fitHeadwordFontSize(word.headword, availableWidth || windowWidth, maxFontSize * fontScale);
+    const [layoutWidth, setLayoutWidth] = useState(0);
+    const availableWidth = layoutWidth || windowWidth - ESTIMATED_INSET;
+    const fontSize = fitHeadwordFontSize(word.headword, availableWidth, maxFontSize * fontScale);
 
     return (
         <Pressable
@@ -29,7 +32,7 @@ export function Headword({ word, maxFontSize = 46, textAlign = "left", onPress }
             onAccessibilityAction={copyWord}
             onPress={onPress}
             onLongPress={copyWord}
-            onLayout={(event) => setAvailableWidth(event.nativeEvent.layout.width)}
+            onLayout={(event) => setLayoutWidth(event.nativeEvent.layout.width)}
             className="self-stretch active:opacity-60"
         >
             <Text
