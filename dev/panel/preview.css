@@ -43,7 +43,7 @@
 .panel {
     display: none;
     flex-wrap: wrap;
-    gap: 16px;
+    gap: 12px;
     align-items: flex-start;
     max-height: 100%;
     overflow-y: auto;
@@ -54,7 +54,7 @@
 .panel-column {
     display: grid;
     gap: 16px;
-    width: 290px;
+    width: 280px;
 }
 
 .panel section {
@@ -127,7 +127,7 @@
 }
 
 .lock-screen-output {
-    width: 220px;
+    width: 160px;
 }
 
 .lock-screen-output img {
@@ -137,7 +137,7 @@
 
 @media (min-width: 820px) {
     .preview {
-        gap: 32px;
+        gap: 24px;
         align-items: center;
         justify-content: center;
         padding: 20px;

@@ -1,6 +1,7 @@
+import { Image, View } from "react-native";
+
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { IllustratedMessage } from "@/components/ui/IllustratedMessage";
 import { LabeledSection } from "@/components/ui/LabeledSection";
 import { StackPage } from "@/components/ui/StackPage";
 import { WORDS } from "@/data/catalog";
@@ -36,7 +37,19 @@ const TOPICS = [
 export function AboutScreen() {
     return (
         <StackPage title="About">
-            <IllustratedMessage title="Dayleaf" message={`Version ${version}`} iconName="bookmark" />
+            <View className="items-center gap-1 pt-4">
+                <Image
+                    source={require("@/assets/brand/icon.png")}
+                    alt="Dayleaf’s icon"
+                    style={{ width: 96, height: 96, borderRadius: 22 }}
+                />
+                <AppText role="heading" variant="title" className="mt-3">
+                    Dayleaf
+                </AppText>
+                <AppText variant="body" color="secondaryText">
+                    Version {version}
+                </AppText>
+            </View>
             {TOPICS.map(({ title, paragraphs }) => (
                 <LabeledSection key={title} title={title}>
                     <Card className="gap-3 p-4">

@@ -64,7 +64,12 @@ function WallpaperRows() {
         <RowGroup>
             <ToggleRow
                 label="Today’s word on the lock screen"
-                description="Replaces your lock screen picture only."
+                // The notice under this row can be off screen.
+                description={
+                    !isEnabled && status !== "off"
+                        ? "Couldn’t be turned on. See why below."
+                        : "Replaces your lock screen picture only."
+                }
                 isChecked={isEnabled}
                 onChange={setEnabled}
             />

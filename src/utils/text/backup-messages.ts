@@ -25,7 +25,7 @@ export function describeRejection(rejection: BackupRejection): string {
         case "unassignedBookmark":
             return `This backup has a bookmark for “${rejection.value}”, which isn’t in its history.`;
         case "invalidField":
-            return `This backup has a missing or damaged entry at “${rejection.path}”.`;
+            return `This backup has a missing or damaged entry at “${rejection.path}”. Save a new backup and try again.`;
     }
 }
 
