@@ -35,11 +35,9 @@ export function WordList({ entries, hasMonthHeadings, isFiltered, ref }: WordLis
     }
 
     function getItemKey(item: ListItem, index: number): string {
-        // Index keys let each keystroke update the mounted rows instead of replacing them.
-        if (isFiltered) {
-            return String(index);
-        }
-        return "yearMonth" in item ? item.yearMonth : item.word.id;
+        // Index keys let each keystroke update the mounted rows instead of replacing them. The unfiltered Saved list
+        // uses word ids, because a new bookmark shifts every row.
+        return isFiltered || hasMonthHeadings || "yearMonth" in item ? String(index) : item.word.id;
     }
 
     return (
