@@ -1,6 +1,6 @@
+import { getMaxHeadwordSize } from "@/utils/text/fit-headword";
 import { arrangeRows, type TextRow } from "@/widget/android/arrange-rows";
 import { listLayoutCandidates } from "@/widget/android/layout-candidates";
-import { getMaxHeadwordSize } from "@/widget/android/text-block";
 import type { WidgetText } from "@/widget/widget-text";
 
 /**

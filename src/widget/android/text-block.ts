@@ -1,5 +1,5 @@
 import type { FontRole } from "@/models/font";
-import type { ThemeColors } from "@/models/theme";
+import type { ColorToken } from "@/models/theme";
 import { getVerticalMetrics, sumAdvanceWidths } from "@/utils/text/advance-widths";
 import { wrapText } from "@/widget/android/wrap-text";
 import type { WidgetText } from "@/widget/widget-text";
@@ -11,7 +11,7 @@ export type TextField = Exclude<keyof WidgetText, "wordId" | "accessibilityLabel
 
 type TextStyle = {
     font: FontRole;
-    color: keyof ThemeColors;
+    color: ColorToken;
     letterSpacing: number;
 };
 
@@ -41,11 +41,6 @@ type TextBlockOptions = {
     maxWidth: number;
     maxLineCount?: number;
 };
-
-/** Returns the largest font size at which `headword` is at most `maxWidth` wide. */
-export function getMaxHeadwordSize(headword: string, maxWidth: number): number {
-    return Math.floor(maxWidth / sumAdvanceWidths(headword, TEXT_STYLES.headword.font, 1));
-}
 
 /** Wraps `text` in the style of `field`, and measures it as an Android `TextView` with font padding does. */
 export function createTextBlock(field: TextField, text: string, options: TextBlockOptions): TextBlock {
