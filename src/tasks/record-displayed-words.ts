@@ -24,9 +24,10 @@ export async function recordDisplayedWords(services: RefreshServices): Promise<v
 
     const widgetCount = await services.widget.getWidgetCount().catch((error) => {
         // A widget may be displaying today's entry. The earlier entries wait for a refresh that can read the count.
+        const today = services.clock.getLocalDate();
         insertEntries(
             services,
-            entries.filter(({ date }) => date === services.clock.getLocalDate()),
+            entries.filter(({ date }) => date === today),
         );
         throw error;
     });

@@ -15,7 +15,16 @@ export function searchWords(entries: readonly DatedWord[], query: string): reado
     if (normalizedQuery === "") {
         return entries;
     }
-    const matches = entries.filter(({ word }) => normalizeText(word.headword).includes(normalizedQuery));
-    const prefixMatches = matches.filter(({ word }) => normalizeText(word.headword).startsWith(normalizedQuery));
-    return [...new Set([...prefixMatches, ...matches])];
+
+    const prefixMatches: DatedWord[] = [];
+    const otherMatches: DatedWord[] = [];
+    for (const entry of entries) {
+        const matchIndex = normalizeText(entry.word.headword).indexOf(normalizedQuery);
+        if (matchIndex === 0) {
+            prefixMatches.push(entry);
+        } else if (matchIndex > 0) {
+            otherMatches.push(entry);
+        }
+    }
+    return [...prefixMatches, ...otherMatches];
 }
