@@ -14,8 +14,8 @@ import { shuffleItems } from "@/utils/shuffle";
 import { advanceSession } from "@/utils/word/practice-cards";
 
 /**
- * Returns the active or just finished session and its actions. Start, Next and "Practice again" replace one another
- * at the same screen position, so the actions share one throttle against double taps.
+ * Returns the active or just finished session and its actions. Start, Resume, Next and "Practice again" replace one
+ * another at the same screen position, so the actions share one throttle against double taps.
  */
 export function usePracticeSession() {
     const { getDatabase, clock } = useServices();
